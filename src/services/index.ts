@@ -1,0 +1,3 @@
+export { type Clock, createFixedClock, systemClock } from './clock';
+export type { Services } from './Services';
+export { ServicesContext, useServices } from './ServicesContext';
