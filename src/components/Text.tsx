@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { fontFamilies, typography, useTheme, type ColorName, type FontWeight, type TextVariant } from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: TextStyle['textAlign'];
+}
+
+/** Display sizes are legible as they are, and a figure must fit one line of a 320-point screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { displayLarge: 1.2, displaySmall: 1.3, headline: 1.5 };
+
+export function Text({
+  variant = 'bodyLarge',
+  color = 'textPrimary',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'] },
+});
