@@ -1,0 +1,1 @@
+"""A stand-in for Tesla's OAuth server, Fleet API and vehicle-command proxy."""
