@@ -1,0 +1,15 @@
+"""Defaults for development and tests. An environment variable overrides each of them."""
+
+from pydantic import AnyUrl, SecretStr
+
+from joulebook.settings import Settings
+
+
+class DevSettings(Settings):
+    database_url: str = "postgresql://postgres@127.0.0.1/joulebook_dev"
+    redis_url: str = "redis://127.0.0.1:6379/0"
+    redis_namespace: str = "joulebook_dev"
+    secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
+    telemetry_broker_url: str = "redis://127.0.0.1:6379/0"
+    smtp_url: AnyUrl = AnyUrl("smtp://127.0.0.1:5102")
+    mail_from: str = "Joulebook <no-reply@joulebook.example>"

@@ -1,0 +1,4 @@
+# Each connected phone holds a WebSocket, so a worker needs a greenlet per connection, not a thread.
+worker_class = "gevent"
+worker_connections = 5000
+wsgi_app = "joulebook.app:create_app()"

@@ -1,0 +1,76 @@
+"""Base classes and field types of request and response bodies."""
+
+from datetime import UTC, date, datetime, time
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+TIME_OF_DAY_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
+
+
+class ApiModel(BaseModel):
+    """A model with snake_case attributes and camelCase JSON keys. A view can return an instance."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        populate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class RequestBody(ApiModel):
+    """A request body, in which an unknown key is an error."""
+
+    model_config = ConfigDict(extra="forbid", str_strip_whitespace=True)
+
+
+class PathParameters(BaseModel):
+    """URL path parameters, named as in the route's rule."""
+
+
+def convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
+def reject_null_character(value: str) -> str:
+    if "\x00" in value:
+        raise ValueError("text must not contain the NUL character")
+    return value
+
+
+def parse_time_of_day(value: object) -> object:
+    return datetime.strptime(value, "%H:%M").time() if isinstance(value, str) else value  # noqa: DTZ007
+
+
+Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+LocalDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2200, 1, 1))]
+TimeOfDay = Annotated[
+    time,
+    Field(strict=True),
+    BeforeValidator(parse_time_of_day),
+    PlainSerializer(lambda value: value.strftime("%H:%M"), when_used="json"),
+    WithJsonSchema({"type": "string", "pattern": TIME_OF_DAY_PATTERN}),
+]
+# Decimal in Python, a number in JSON.
+Money = Annotated[Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})]
+# PostgreSQL cannot store NUL. Put this last in the Annotated of any free text that reaches a query.
+StorableText = AfterValidator(reject_null_character)
+
+
+class MoneyTotal(ApiModel):
+    amount: Money
+    currency: str

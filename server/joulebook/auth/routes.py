@@ -1,0 +1,34 @@
+from flask_limiter.util import get_remote_address
+
+from joulebook.api.blueprints import create_public_blueprint, create_signed_in_blueprint
+from joulebook.api.rate_limits import limiter
+from joulebook.auth.codes import CODE_LIFETIME, hash_email, send_code
+from joulebook.auth.schemas import CodeRequest, CodeResponse, SignInRequest, SignInResponse
+from joulebook.auth.service import end_sessions, sign_in_with_code
+from joulebook.auth.sessions import get_current_session
+from joulebook.services import get_settings
+
+sign_in_blueprint = create_public_blueprint("sign_in")
+sign_out_blueprint = create_signed_in_blueprint("sign_out")
+
+limiter.limit(lambda: get_settings().sign_in_address_limit, key_func=get_remote_address)(sign_in_blueprint)
+
+
+@sign_in_blueprint.post("/auth/code", responses={200: CodeResponse})
+def request_code(body: CodeRequest) -> CodeResponse:
+    """Email a one-time code. The response is the same whether or not an account exists."""
+    with limiter.limit(get_settings().sign_in_email_limit, key_func=hash_email(body.email).hex):
+        send_code(body.email)
+    return CodeResponse(expires_in_seconds=CODE_LIFETIME.seconds)
+
+
+@sign_in_blueprint.post("/auth/verify", responses={200: SignInResponse})
+def verify_code(body: SignInRequest) -> SignInResponse:
+    """Exchange a code for a bearer token. The first sign-in creates the account."""
+    return sign_in_with_code(body.email, body.code)
+
+
+@sign_out_blueprint.delete("/auth/session", responses={204: None})
+def delete_session() -> None:
+    """Sign out: invalidate the request's bearer token."""
+    end_sessions([get_current_session()])

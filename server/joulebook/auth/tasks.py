@@ -1,0 +1,12 @@
+from celery import shared_task
+
+from joulebook.auth.codes import delete_expired_challenges
+from joulebook.auth.sessions import delete_idle_sessions
+from joulebook.database import db
+
+
+@shared_task
+def purge_expired_credentials() -> None:
+    delete_expired_challenges()
+    delete_idle_sessions()
+    db.session.commit()

@@ -1,0 +1,36 @@
+"""The Celery application and its periodic tasks."""
+
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from joulebook.auth.tasks import purge_expired_credentials
+from joulebook.settings import Settings
+
+PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
+    (purge_expired_credentials, timedelta(hours=1)),
+]
+
+
+def init_celery(app: Flask, settings: Settings) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask, broker=settings.redis_url)
+    celery.conf.update(
+        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:celery:"},
+        broker_connection_retry_on_startup=True,
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+        # Each run does all the work that is due, so a run that waited longer than its interval is redundant.
+        beat_schedule={
+            task.name: {"task": task.name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+            for task, interval in PERIODIC_TASKS
+        },
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery

@@ -1,0 +1,49 @@
+from datetime import datetime
+from decimal import Decimal
+
+from sqlalchemy import Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from joulebook.database import Base, CarForeignKey, UuidPrimaryKey
+
+
+class Trip(Base):
+    __tablename__ = "trips"
+    __table_args__ = (Index(None, "car_id", "start_at", "id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    car_id: Mapped[CarForeignKey]
+
+    # Measured by the telemetry processor.
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime | None]
+    distance_km: Mapped[float]
+    max_speed_kmh: Mapped[float | None]
+    avg_speed_kmh: Mapped[float | None]
+    start_soc: Mapped[float | None]
+    end_soc: Mapped[float | None]
+    outside_temp_c: Mapped[float | None]
+    has_gaps: Mapped[bool] = mapped_column(default=False)
+    is_unrecorded: Mapped[bool] = mapped_column(default=False)
+    start_lat: Mapped[float | None]
+    start_lon: Mapped[float | None]
+    end_lat: Mapped[float | None]
+    end_lon: Mapped[float | None]
+    # "Home" is not stored: it is resolved on read, so that it follows the user's home location.
+    start_label: Mapped[str | None]
+    end_label: Mapped[str | None]
+    start_located_at_home: Mapped[bool | None]
+    end_located_at_home: Mapped[bool | None]
+    encoded_outline: Mapped[bytes | None]
+    encoded_points: Mapped[bytes | None] = mapped_column(deferred=True)
+
+    # Derived from capacity estimates and session costs.
+    energy_kwh: Mapped[float | None]
+    cost_amount: Mapped[Decimal | None]
+    currency: Mapped[str | None]
+
+    # Edited by the user. A deleted trip keeps its row, so that a refold does not create it again.
+    tags: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
+    note: Mapped[str] = mapped_column(default="", server_default="")
+    is_deleted: Mapped[bool] = mapped_column(default=False, server_default="false")

@@ -1,0 +1,7 @@
+"""The entry point of `celery -A joulebook.worker worker` and `celery -A joulebook.worker beat`."""
+
+from celery import Celery
+
+from joulebook.app import create_app
+
+celery: Celery = create_app().extensions["celery"]
