@@ -3,7 +3,7 @@
 from typing import Any
 
 from flask import Response
-from flask_openapi3.models import Info
+from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from pydantic import BaseModel
 from redis import Redis
@@ -11,6 +11,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from joulebook import health
 from joulebook.accounts import routes as account_routes
+from joulebook.alerts import models  # noqa: F401
 from joulebook.api.errors import ErrorResponse, build_validation_response, register_error_handlers
 from joulebook.api.rate_limits import limiter
 from joulebook.auth import routes as auth_routes

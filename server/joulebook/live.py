@@ -18,7 +18,7 @@ SOCKET_INDEX_KEY_NAME = "socket_index_key"
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]
         app,
         message_queue=settings.redis_url,
         channel=f"{settings.redis_namespace}:socketio",
@@ -63,7 +63,7 @@ def disconnect_session_sockets(session_id: UUID) -> None:
     redis = get_services().redis
     socket_index_key = build_socket_index_key(session_id)
     for socket_id in cast(set[bytes], redis.smembers(socket_index_key)):
-        get_socketio().server.disconnect(socket_id.decode())
+        get_socketio().server.disconnect(socket_id.decode())  # type: ignore[attr-defined]
     redis.delete(socket_index_key)
 
 

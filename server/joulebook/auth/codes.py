@@ -43,7 +43,8 @@ def send_code(email: str) -> None:
     db.session.commit()
     body = (
         f"Your Joulebook sign-in code is {code}.\n\n"
-        f"It works once, for {CODE_LIFETIME.seconds // 60} minutes. If you didn't ask for it, you can ignore this email.\n"
+        f"It works once, for {CODE_LIFETIME.seconds // 60} minutes. "
+        "If you didn't ask for it, you can ignore this email.\n"
     )
     try:
         get_services().mailer.send_email(email, f"{code} is your Joulebook code", body)

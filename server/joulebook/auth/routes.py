@@ -1,3 +1,4 @@
+from flask import request
 from flask_limiter.util import get_remote_address
 
 from joulebook.api.blueprints import create_public_blueprint, create_signed_in_blueprint
@@ -11,18 +12,26 @@ from joulebook.services import get_settings
 sign_in_blueprint = create_public_blueprint("sign_in")
 sign_out_blueprint = create_signed_in_blueprint("sign_out")
 
-limiter.limit(lambda: get_settings().sign_in_address_limit, key_func=get_remote_address)(sign_in_blueprint)
+
+def get_email_key() -> str:
+    return hash_email(CodeRequest.model_validate(request.get_json()).email).hex()
+
+
+limit_by_address = limiter.limit(lambda: get_settings().sign_in_address_limit, key_func=get_remote_address)
+limit_by_email = limiter.limit(lambda: get_settings().sign_in_email_limit, key_func=get_email_key)
 
 
 @sign_in_blueprint.post("/auth/code", responses={200: CodeResponse})
+@limit_by_address
+@limit_by_email
 def request_code(body: CodeRequest) -> CodeResponse:
     """Email a one-time code. The response is the same whether or not an account exists."""
-    with limiter.limit(get_settings().sign_in_email_limit, key_func=hash_email(body.email).hex):
-        send_code(body.email)
+    send_code(body.email)
     return CodeResponse(expires_in_seconds=CODE_LIFETIME.seconds)
 
 
 @sign_in_blueprint.post("/auth/verify", responses={200: SignInResponse})
+@limit_by_address
 def verify_code(body: SignInRequest) -> SignInResponse:
     """Exchange a code for a bearer token. The first sign-in creates the account."""
     return sign_in_with_code(body.email, body.code)

@@ -142,12 +142,14 @@ def test_concurrent_guesses_get_five_attempts_in_total(app, request_code):
     assert sorted(response.json["code"] for response in responses) == ["code_invalid"] * 4 + ["email_locked"] * 6
 
 
-@pytest.mark.parametrize("path", ["/auth/code", "/auth/verify"])
-def test_address_over_its_rate_limit_gets_retry_after(anonymous_client, settings, path):
+@pytest.mark.parametrize(
+    ("path", "body"), [("/auth/code", {"email": EMAIL}), ("/auth/verify", {"email": EMAIL, "code": "123456"})]
+)
+def test_address_over_its_rate_limit_gets_retry_after(anonymous_client, settings, path, body):
     settings.sign_in_address_limit = "1 per minute"
-    anonymous_client.post(path, json={})
+    anonymous_client.post(path, json=body)
 
-    response = anonymous_client.post(path, json={})
+    response = anonymous_client.post(path, json=body)
 
     assert (response.status_code, response.json["code"]) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 61

@@ -1,0 +1,206 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_challenges",
+        sa.Column("email_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_challenges")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("energy_zone", sa.Text(), nullable=False),
+        sa.Column("distance_unit", sa.Enum("km", "mi", native_enum=False, length=32), nullable=False),
+        sa.Column("temperature_unit", sa.Enum("C", "F", native_enum=False, length=32), nullable=False),
+        sa.Column("pressure_unit", sa.Enum("bar", "psi", native_enum=False, length=32), nullable=False),
+        sa.Column("consent_reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_location_consent", sa.Boolean(), nullable=False),
+        sa.Column("has_trips_consent", sa.Boolean(), nullable=False),
+        sa.Column("has_diagnostics_consent", sa.Boolean(), nullable=False),
+        sa.Column("has_usage_consent", sa.Boolean(), nullable=False),
+        sa.Column("home_lat", sa.Double(), nullable=True),
+        sa.Column("home_lon", sa.Double(), nullable=True),
+        sa.Column("quiet_start", sa.Time(), nullable=True),
+        sa.Column("quiet_end", sa.Time(), nullable=True),
+        sa.Column("is_alert_email_enabled", sa.Boolean(), nullable=False),
+        sa.Column("low_soc_pct", sa.Integer(), nullable=False),
+        sa.Column("low_tire_bar", sa.Double(), nullable=False),
+        sa.Column("disabled_alert_categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("muted_alert_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "cars",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("vin", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("model", sa.Enum("S", "3", "X", "Y", "Cybertruck", native_enum=False, length=32), nullable=False),
+        sa.Column("model_year", sa.Integer(), nullable=True),
+        sa.Column("trim", sa.Text(), nullable=True),
+        sa.Column("default_capacity_kwh", sa.Double(), nullable=False),
+        sa.Column("capacity_override_kwh", sa.Double(), nullable=True),
+        sa.Column("linked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status", sa.Enum("linked", "token_expired", "removed", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("is_recording", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_cars_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cars")),
+    )
+    op.create_index(op.f("ix_cars_user_id"), "cars", ["user_id"], unique=False)
+    op.create_index("uq_cars_recording_vin", "cars", ["vin"], unique=True, postgresql_where=sa.text("is_recording"))
+    op.create_table(
+        "subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan", sa.Enum("monthly", "yearly", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "state", sa.Enum("trial", "active", "grace", "expired", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_table(
+        "alert_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deferred_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_alert_events_car_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_events")),
+    )
+    op.create_index(op.f("ix_alert_events_car_id_at"), "alert_events", ["car_id", "at"], unique=False)
+    op.create_index(
+        "ix_alert_events_undelivered",
+        "alert_events",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("delivered_at IS NULL"),
+    )
+    op.create_table(
+        "charge_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("active", "completed", "interrupted", "no_power", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_dc", sa.Boolean(), nullable=False),
+        sa.Column("is_unrecorded", sa.Boolean(), nullable=False),
+        sa.Column("has_gaps", sa.Boolean(), nullable=False),
+        sa.Column("energy_added_kwh", sa.Double(), nullable=True),
+        sa.Column("battery_energy_kwh", sa.Double(), nullable=True),
+        sa.Column("energy_estimated", sa.Boolean(), nullable=False),
+        sa.Column("start_soc", sa.Double(), nullable=True),
+        sa.Column("end_soc", sa.Double(), nullable=True),
+        sa.Column("charge_limit_soc", sa.Double(), nullable=True),
+        sa.Column("max_kw", sa.Double(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("located_at_home", sa.Boolean(), nullable=True),
+        sa.Column("encoded_curves", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "location_type",
+            sa.Enum("home", "fast", "other", native_enum=False, length=32),
+            server_default="other",
+            nullable=False,
+        ),
+        sa.Column("cost_amount", sa.Numeric(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("eta_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_charge_sessions_car_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_sessions")),
+    )
+    op.create_index(
+        op.f("ix_charge_sessions_car_id_start_at_id"), "charge_sessions", ["car_id", "start_at", "id"], unique=False
+    )
+    op.create_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("max_speed_kmh", sa.Double(), nullable=True),
+        sa.Column("avg_speed_kmh", sa.Double(), nullable=True),
+        sa.Column("start_soc", sa.Double(), nullable=True),
+        sa.Column("end_soc", sa.Double(), nullable=True),
+        sa.Column("outside_temp_c", sa.Double(), nullable=True),
+        sa.Column("has_gaps", sa.Boolean(), nullable=False),
+        sa.Column("is_unrecorded", sa.Boolean(), nullable=False),
+        sa.Column("start_lat", sa.Double(), nullable=True),
+        sa.Column("start_lon", sa.Double(), nullable=True),
+        sa.Column("end_lat", sa.Double(), nullable=True),
+        sa.Column("end_lon", sa.Double(), nullable=True),
+        sa.Column("start_label", sa.Text(), nullable=True),
+        sa.Column("end_label", sa.Text(), nullable=True),
+        sa.Column("start_located_at_home", sa.Boolean(), nullable=True),
+        sa.Column("end_located_at_home", sa.Boolean(), nullable=True),
+        sa.Column("encoded_outline", sa.LargeBinary(), nullable=True),
+        sa.Column("encoded_points", sa.LargeBinary(), nullable=True),
+        sa.Column("energy_kwh", sa.Double(), nullable=True),
+        sa.Column("cost_amount", sa.Numeric(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_trips_car_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(op.f("ix_trips_car_id_start_at_id"), "trips", ["car_id", "start_at", "id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_trips_car_id_start_at_id"), table_name="trips")
+    op.drop_table("trips")
+    op.drop_index(op.f("ix_charge_sessions_car_id_start_at_id"), table_name="charge_sessions")
+    op.drop_table("charge_sessions")
+    op.drop_index(
+        "ix_alert_events_undelivered", table_name="alert_events", postgresql_where=sa.text("delivered_at IS NULL")
+    )
+    op.drop_index(op.f("ix_alert_events_car_id_at"), table_name="alert_events")
+    op.drop_table("alert_events")
+    op.drop_table("subscriptions")
+    op.drop_index("uq_cars_recording_vin", table_name="cars", postgresql_where=sa.text("is_recording"))
+    op.drop_index(op.f("ix_cars_user_id"), table_name="cars")
+    op.drop_table("cars")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("sign_in_challenges")
