@@ -1,1 +1,2 @@
+export { default as charts } from './charts.json';
 export { default as common } from './common.json';

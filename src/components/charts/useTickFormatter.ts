@@ -1,0 +1,3 @@
+export function useTickFormatter(): (value: number) => string {
+  return (value) => value.toLocaleString();
+}
