@@ -1,6 +1,23 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { LiveConnection } from '@/api/live/connection';
+import type { LogbookApi } from '@/api/LogbookApi';
+import type { Network } from '@/platform/network';
+import type { SecureStorage } from '@/platform/secureStorage';
+
 import type { Clock } from './clock';
 
-/** Everything that differs between the release, the dev entry, the demo and tests. */
-export interface Services {
+/** The parts that an entry point supplies: native adapters in the release, stand-ins in dev/. */
+export interface Adapters {
   clock: Clock;
+  network: Network;
+  secureStorage: SecureStorage;
+}
+
+/** Everything that differs between the release, the dev entry, the demo and tests. */
+export interface Services extends Adapters {
+  api: LogbookApi;
+  apiUrl: string;
+  live: LiveConnection;
+  queryClient: QueryClient;
 }

@@ -1,3 +1,3 @@
 export { type Clock, createFixedClock, systemClock } from './clock';
-export type { Services } from './Services';
+export type { Adapters, Services } from './Services';
 export { ServicesContext, useServices } from './ServicesContext';

@@ -1,0 +1,38 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.joulebook';
+
+const config: ExpoConfig = {
+  name: 'Joulebook',
+  slug: 'joulebook',
+  scheme: 'joulebook',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    useCocoaPods: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The offline copy holds routes and the home position.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#7C3AED',
+    },
+  },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 120, backgroundColor: '#0B0F1A' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-font',
+    'expo-localization',
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+  ],
+};
+
+export default config;

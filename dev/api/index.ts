@@ -1,0 +1,15 @@
+import { addAccountRoutes } from './fixtures/account';
+import { addAuthRoutes } from './fixtures/auth';
+import { addCarRoutes } from './fixtures/cars';
+import { MemoryApi } from './memoryApi';
+
+export { HttpFailure, type MemoryApi } from './memoryApi';
+
+/** The in-memory API with each area's default fixtures. */
+export function createMemoryApi(): MemoryApi {
+  const api = new MemoryApi();
+  addAccountRoutes(api);
+  addAuthRoutes(api);
+  addCarRoutes(api);
+  return api;
+}

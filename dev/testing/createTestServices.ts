@@ -1,0 +1,39 @@
+import { type Adapters, createFixedClock, type Services } from '@/services';
+import { createServices } from '@/services/createServices';
+
+import { createMemoryApi } from '../api';
+import { TEST_NOW } from '../api/fixtures/time';
+import type { MemoryApi } from '../api/memoryApi';
+import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
+import { FakeNetwork } from '../standIns/FakeNetwork';
+import { createMemorySecureStorage } from '../standIns/memorySecureStorage';
+
+export interface TestServicesOptions {
+  api?: MemoryApi;
+  /** Replaces the default stand-ins. Pass your own instance to control or inspect it. */
+  adapters?: Partial<Adapters>;
+}
+
+export interface TestServices {
+  api: MemoryApi;
+  live: FakeLiveConnection;
+  services: Services;
+}
+
+function createTestAdapters(): Adapters {
+  return {
+    clock: createFixedClock(TEST_NOW),
+    network: new FakeNetwork(),
+    secureStorage: createMemorySecureStorage(),
+  };
+}
+
+export function createTestServices({ api = createMemoryApi(), adapters }: TestServicesOptions = {}): TestServices {
+  const live = new FakeLiveConnection();
+  const services = createServices({ ...createTestAdapters(), ...adapters }, 'http://api.test', {
+    adapter: api.adapter,
+    retryDelayFactorMs: 0,
+    live,
+  });
+  return { api, live, services };
+}

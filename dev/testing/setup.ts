@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { useConnectionStore } from '@/store/connection';
+import { useSelectedCarStore } from '@/store/selectedCar';
+import { useSessionStore } from '@/store/session';
+import { useThemeStore } from '@/store/theme';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  useSelectedCarStore.setState(useSelectedCarStore.getInitialState());
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useThemeStore.setState(useThemeStore.getInitialState());
+  await AsyncStorage.clear();
+});

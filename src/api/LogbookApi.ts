@@ -1,0 +1,18 @@
+import { type AccountApi, createAccountApi } from './account/api';
+import { type AuthApi, createAuthApi } from './auth/api';
+import { type CarsApi, createCarsApi } from './cars/api';
+import type { HttpClient } from './http/client';
+
+export interface LogbookApi {
+  account: AccountApi;
+  auth: AuthApi;
+  cars: CarsApi;
+}
+
+export function createLogbookApi(http: HttpClient): LogbookApi {
+  return {
+    account: createAccountApi(http),
+    auth: createAuthApi(http),
+    cars: createCarsApi(http),
+  };
+}

@@ -1,0 +1,37 @@
+import {
+  queryOptions,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useServices } from '@/services';
+
+import type { LogbookApi } from '../LogbookApi';
+import { queryKeys } from '../queryKeys';
+import type { Account, AccountUpdate } from './api';
+
+export function getAccountQueryOptions(api: LogbookApi) {
+  return queryOptions({ queryKey: queryKeys.account, queryFn: () => api.account.getAccount() });
+}
+
+export function useAccount(): UseQueryResult<Account> {
+  // Every formatted value observes the account, so a mounting list row must not refetch it.
+  return useQuery({ ...getAccountQueryOptions(useServices().api), refetchOnMount: false });
+}
+
+export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    // Updates run one at a time, so that the last response is the newest account.
+    scope: { id: 'account' },
+    mutationFn: (update) => api.account.updateAccount(update),
+    onSuccess: async (account) => {
+      await queryClient.cancelQueries({ queryKey: queryKeys.account });
+      queryClient.setQueryData(queryKeys.account, account);
+      // Consent, home and time zone change what the server returns for nearly everything else.
+      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.account[0] });
+    },
+  });
+}

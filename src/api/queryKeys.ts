@@ -1,0 +1,13 @@
+export type LogbookTopic = 'trips' | 'charges' | 'capacity' | 'insights';
+
+export const queryKeys = {
+  account: ['account'],
+  cars: ['cars'],
+  subscription: ['subscription'],
+  snapshots: ['snapshot'],
+  snapshot: (carId: string | undefined) => ['snapshot', carId],
+  /** The prefix of every car's logbook. Invalidate it after a change that affects costs or labels. */
+  logbooks: ['logbook'],
+  /** Append a query's own parameters to this prefix, which live updates invalidate. */
+  logbook: (carId: string | undefined, topic: LogbookTopic) => ['logbook', carId, topic],
+} as const;

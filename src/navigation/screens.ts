@@ -1,0 +1,15 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { DetailParamList, RootScreenProps } from './types';
+
+export interface DetailScreen<Name extends keyof DetailParamList> {
+  component: ComponentType<RootScreenProps<Name>>;
+  /** The deep link after joulebook://, with `:name` for a parameter. */
+  path?: string;
+  options?: NativeStackNavigationOptions;
+  /** Set for a screen that a gate may open, such as account deletion from the Paywall. */
+  isAvailableDuringGate?: boolean;
+}
+
+export const detailScreens: { [Name in keyof DetailParamList]: DetailScreen<Name> } = {};

@@ -1,0 +1,8 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+import type { RootStackParamList } from './types';
+
+export const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Each screen draws its own header. */
+export const stackScreenOptions: NativeStackNavigationOptions = { headerShown: false };

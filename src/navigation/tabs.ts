@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '@/components';
+
+import { PendingTab } from './PendingTab';
+import type { TabParamList } from './types';
+
+interface Tab {
+  component: ComponentType;
+  path: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+export const tabs: Record<keyof TabParamList, Tab> = {
+  Car: { component: PendingTab, path: 'car', icon: 'car-sport-outline', activeIcon: 'car-sport' },
+
+  Trips: { component: PendingTab, path: 'trips', icon: 'map-outline', activeIcon: 'map' },
+
+  Charging: { component: PendingTab, path: 'charges', icon: 'flash-outline', activeIcon: 'flash' },
+
+  Insights: { component: PendingTab, path: 'insights', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
+
+  Settings: { component: PendingTab, path: 'settings', icon: 'settings-outline', activeIcon: 'settings' },
+};
+
+export const tabNames = Object.keys(tabs) as (keyof TabParamList)[];

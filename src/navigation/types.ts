@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { CodeChallenge } from '@/api/auth/hooks';
+
+/** `car` selects that car, as in joulebook://car?car=<id>. */
+type TabParams = { car?: string } | undefined;
+
+export type TabParamList = {
+  Car: TabParams;
+  Trips: TabParams;
+  Charging: TabParams;
+  Insights: TabParams;
+  Settings: TabParams;
+};
+
+export type SignedOutParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+  CodeEntry: CodeChallenge;
+};
+
+/** The screens of screens.ts, which open above the tabs. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export type DetailParamList = {};
+
+export type RootStackParamList = SignedOutParamList &
+  DetailParamList & {
+    Gate: undefined;
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  };
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends RootStackParamList {}
+  }
+}
