@@ -1,5 +1,7 @@
 """Configuration, read from environment variables of the same name in upper case."""
 
+from decimal import Decimal
+
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -22,5 +24,8 @@ class Settings(BaseSettings):
     api_session_limit: str = "600 per minute"
     export_limit: str = "30 per hour"
 
+    monthly_price: Decimal = Decimal("4.99")
+    yearly_price: Decimal = Decimal("39.99")
+    price_currency: str = Field(default="EUR", pattern=r"^[A-Z]{3}$")
     terms_url: HttpUrl | None = None
     privacy_url: HttpUrl | None = None

@@ -1,6 +1,6 @@
 """Keyset pagination, newest row first."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Generic, TypeVar
@@ -14,6 +14,7 @@ from joulebook.api.errors import ApiError
 from joulebook.api.schemas import ApiModel
 from joulebook.database import db
 
+MAX_PAGE_SIZE = 100
 CURSOR_TIME_FORMAT = "%Y%m%dT%H%M%S%f"
 
 Row = TypeVar("Row")
@@ -21,7 +22,7 @@ Row = TypeVar("Row")
 
 class PageQuery(ApiModel):
     cursor: str | None = Field(default=None, max_length=64, description="The nextCursor of the previous page")
-    limit: int = Field(default=30, ge=1, le=100)
+    limit: int = Field(default=30, ge=1, le=MAX_PAGE_SIZE)
 
 
 @dataclass(frozen=True)
@@ -45,6 +46,20 @@ def fetch_page(
     last_row = rows[query.limit - 1]
     next_cursor = encode_cursor(getattr(last_row, time_column.key), getattr(last_row, id_column.key))
     return Page(rows[: query.limit], next_cursor)
+
+
+def iterate_rows(
+    statement: Select[Row], time_column: InstrumentedAttribute[datetime], id_column: InstrumentedAttribute[UUID]
+) -> Iterator[Row]:
+    """Yield all rows with one page in memory, and with no transaction open while a slow client downloads."""
+    query = PageQuery(limit=MAX_PAGE_SIZE)
+    while True:
+        page = fetch_page(statement, query, time_column, id_column)
+        db.session.commit()
+        yield from page.rows
+        if page.next_cursor is None:
+            return
+        query.cursor = page.next_cursor
 
 
 def encode_cursor(row_time: datetime, row_id: UUID) -> str:

@@ -1,0 +1,37 @@
+from collections.abc import Iterator
+
+from flask import Response, stream_with_context
+from sqlalchemy import select
+from sqlalchemy.orm import undefer
+
+from joulebook.accounts.models import User
+from joulebook.api.pagination import iterate_rows
+from joulebook.exports.schemas import TripExportQuery
+from joulebook.exports.trip_csv import stream_trip_csv
+from joulebook.exports.trip_gpx import stream_trip_gpx
+from joulebook.services import get_now
+from joulebook.trips.models import Trip
+from joulebook.trips.queries import build_trip_conditions, get_user_trip
+
+MIME_TYPES = {"csv": "text/csv", "gpx": "application/gpx+xml", "json": "application/json", "zip": "application/zip"}
+
+
+def build_trip_export(user: User, query: TripExportQuery) -> Response:
+    statement = select(Trip).where(*build_trip_conditions(user, query))
+    if query.trip_id:
+        statement = statement.where(Trip.id == get_user_trip(user, query.trip_id).id)
+    if query.format == "csv":
+        chunks = stream_trip_csv(user, iterate_rows(statement, Trip.start_at, Trip.id))
+    else:
+        statement = statement.options(undefer(Trip.encoded_points))
+        chunks = stream_trip_gpx(user, iterate_rows(statement, Trip.start_at, Trip.id))
+    return build_download(user, "trips", query.format, chunks)
+
+
+def build_download(user: User, name: str, extension: str, chunks: Iterator[str] | Iterator[bytes]) -> Response:
+    file_name = f"joulebook-{name}-{get_now().astimezone(user.zone_info):%Y-%m-%d}.{extension}"
+    return Response(
+        stream_with_context(chunks),  # type: ignore[type-var]
+        mimetype=MIME_TYPES[extension],
+        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
+    )

@@ -1,0 +1,71 @@
+"""Converts trip rows to API responses."""
+
+import math
+from collections.abc import Sequence
+from itertools import pairwise
+
+from joulebook.accounts.models import User
+from joulebook.accounts.locations import resolve_location_label
+from joulebook.logbook.geo import build_position
+from joulebook.logbook.series import TripPoint
+from joulebook.logbook.trip_energy import calculate_wh_per_km
+from joulebook.trips.models import Trip
+from joulebook.trips.points import load_trip_outline, load_trip_points
+from joulebook.trips.schemas import RoutePoint, TripDetail, TripFigures, TripGap, TripSummary
+
+MAX_DETAIL_POINT_COUNT = 800
+COMPUTED_FIELD_NAMES = {"start_addr", "end_addr", "wh_per_km"}
+COLUMN_FIELD_NAMES = TripFigures.model_fields.keys() - COMPUTED_FIELD_NAMES
+
+
+def build_trip_figures(user: User, trip: Trip) -> TripFigures:
+    start, end = build_position(trip.start_lat, trip.start_lon), build_position(trip.end_lat, trip.end_lon)
+    return TripFigures(
+        **{name: getattr(trip, name) for name in COLUMN_FIELD_NAMES},
+        start_addr=resolve_location_label(user, start, trip.start_located_at_home, trip.start_label),
+        end_addr=resolve_location_label(user, end, trip.end_located_at_home, trip.end_label) if trip.end_at else None,
+        wh_per_km=calculate_wh_per_km(trip.energy_kwh, trip.distance_km),
+    )
+
+
+def build_trip_summary(user: User, trip: Trip) -> TripSummary:
+    return TripSummary(**dict(build_trip_figures(user, trip)), outline=load_trip_outline(trip))
+
+
+def build_trip_detail(user: User, trip: Trip) -> TripDetail:
+    points = load_trip_points(trip)
+    return TripDetail(
+        **dict(build_trip_figures(user, trip)),
+        points=[build_route_point(trip, point) for point in downsample_points(points)],
+        gaps=[TripGap(start_at=start.at, end_at=end.at) for start, end in pairwise(points) if end.is_after_gap],
+    )
+
+
+def build_route_point(trip: Trip, point: TripPoint) -> RoutePoint:
+    return RoutePoint(
+        t=point.at,
+        lat=point.lat,
+        lon=point.lon,
+        speed=point.speed_kmh,
+        soc=point.soc_pct,
+        energy_kwh=calculate_energy_at_soc(trip, point.soc_pct),
+        is_after_gap=point.is_after_gap,
+    )
+
+
+def calculate_energy_at_soc(trip: Trip, soc_pct: float | None) -> float | None:
+    """Scale the trip's energy by the SOC used so far, so that the curve ends at trip.energy_kwh."""
+    if soc_pct is None or trip.energy_kwh is None or trip.start_soc is None or trip.end_soc is None:
+        return None
+    used_soc_pct = trip.start_soc - trip.end_soc
+    return round(trip.energy_kwh * (trip.start_soc - soc_pct) / used_soc_pct, 3) if used_soc_pct else 0.0
+
+
+def downsample_points(points: Sequence[TripPoint]) -> list[TripPoint]:
+    """Keep about MAX_DETAIL_POINT_COUNT evenly spaced points, plus the last one and both ends of each gap."""
+    stride = math.ceil(len(points) / MAX_DETAIL_POINT_COUNT)
+    return [
+        point
+        for index, point in enumerate(points)
+        if index % stride == 0 or index == len(points) - 1 or point.is_after_gap or points[index + 1].is_after_gap
+    ]

@@ -1,0 +1,45 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from joulebook.accounts.models import User
+from joulebook.api.pagination import fetch_page
+from joulebook.database import db
+from joulebook.live import emit_to_user
+from joulebook.trips.models import Trip
+from joulebook.trips.queries import build_trip_conditions, get_user_trip
+from joulebook.trips.responses import build_trip_detail, build_trip_summary
+from joulebook.trips.schemas import TripDetail, TripPage, TripPageQuery, TripUpdate
+from joulebook.trips.months import compute_trip_months
+
+
+def fetch_trip_page(user: User, query: TripPageQuery) -> TripPage:
+    conditions = build_trip_conditions(user, query)
+    page = fetch_page(select(Trip).where(*conditions), query, Trip.start_at, Trip.id)
+    return TripPage(
+        items=[build_trip_summary(user, trip) for trip in page.rows],
+        months=compute_trip_months(user, conditions, page.rows),
+        next_cursor=page.next_cursor,
+    )
+
+
+def apply_trip_update(user: User, trip_id: UUID, update: TripUpdate) -> TripDetail:
+    trip = get_user_trip(user, trip_id)
+    if update.tags is not None:
+        trip.tags = list(dict.fromkeys(update.tags))
+    if update.note is not None:
+        trip.note = update.note
+    db.session.commit()
+    return build_trip_detail(user, trip)
+
+
+def delete_user_trip(user: User, trip_id: UUID) -> None:
+    """Keep only the row's times and figures, by which a refold recognizes the trip as deleted."""
+    trip = get_user_trip(user, trip_id)
+    trip.is_deleted = True
+    trip.tags, trip.note = [], ""
+    trip.start_lat = trip.start_lon = trip.end_lat = trip.end_lon = None
+    trip.start_label = trip.end_label = None
+    trip.encoded_outline = trip.encoded_points = None
+    db.session.commit()
