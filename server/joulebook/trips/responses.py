@@ -4,8 +4,8 @@ import math
 from collections.abc import Sequence
 from itertools import pairwise
 
-from joulebook.accounts.models import User
 from joulebook.accounts.locations import resolve_location_label
+from joulebook.accounts.models import User
 from joulebook.logbook.geo import build_position
 from joulebook.logbook.series import TripPoint
 from joulebook.logbook.trip_energy import calculate_wh_per_km

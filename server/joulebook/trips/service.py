@@ -1,17 +1,15 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 
 from joulebook.accounts.models import User
 from joulebook.api.pagination import fetch_page
 from joulebook.database import db
-from joulebook.live import emit_to_user
 from joulebook.trips.models import Trip
+from joulebook.trips.months import compute_trip_months
 from joulebook.trips.queries import build_trip_conditions, get_user_trip
 from joulebook.trips.responses import build_trip_detail, build_trip_summary
 from joulebook.trips.schemas import TripDetail, TripPage, TripPageQuery, TripUpdate
-from joulebook.trips.months import compute_trip_months
 
 
 def fetch_trip_page(user: User, query: TripPageQuery) -> TripPage:
