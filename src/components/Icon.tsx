@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
-import { useTheme, type ColorName } from '../theme';
+import { useTheme, type ColorName } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

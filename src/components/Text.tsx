@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import { fontFamilies, typography, useTheme, type ColorName, type FontWeight, type TextVariant } from '../theme';
+import { fontFamilies, typography, useTheme, type ColorName, type FontWeight, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
