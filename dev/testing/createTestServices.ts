@@ -7,6 +7,7 @@ import type { MemoryApi } from '../api/memoryApi';
 import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
 import { FakeNetwork } from '../standIns/FakeNetwork';
 import { createMemorySecureStorage } from '../standIns/memorySecureStorage';
+import { TypedDateTimePicker } from '../standIns/TypedDateTimePicker';
 
 export interface TestServicesOptions {
   api?: MemoryApi;
@@ -23,6 +24,7 @@ export interface TestServices {
 function createTestAdapters(): Adapters {
   return {
     clock: createFixedClock(TEST_NOW),
+    DateTimePicker: TypedDateTimePicker,
     network: new FakeNetwork(),
     secureStorage: createMemorySecureStorage(),
   };

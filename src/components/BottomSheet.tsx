@@ -31,11 +31,18 @@ export interface BottomSheetProps {
   onClose: () => void;
   title: string;
   action?: Action;
+  /** False for content with vertical gestures of its own, such as a picker wheel. */
+  enableContentPanningGesture?: boolean;
   children: ReactNode;
 }
 
 /** A modal sheet as tall as its content. The content renders in a portal, outside the calling screen's contexts. */
-export function BottomSheet({ visible, onClose, ...contentProps }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  visible,
+  onClose,
+  enableContentPanningGesture,
+  ...contentProps
+}: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -74,6 +81,7 @@ export function BottomSheet({ visible, onClose, ...contentProps }: BottomSheetPr
       backgroundComponent={Background}
       handleComponent={Handle}
       enableBlurKeyboardOnGesture
+      enableContentPanningGesture={enableContentPanningGesture}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={SHEET_TOP_INSET}

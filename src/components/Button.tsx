@@ -8,7 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'tonal' | 'text' | 'destructive' | 'destructiveText' | 'inverse' | 'translucent';
+export type ButtonVariant =
+  'primary' | 'tonal' | 'text' | 'destructive' | 'destructiveText' | 'inverse' | 'translucent';
 
 interface ButtonColors {
   background?: ColorName;

@@ -14,7 +14,10 @@ const IMAGES: Record<CarModel, Record<'small' | 'large', ImageSourcePropType>> =
   3: { small: require('../../assets/cars/model-3-small.png'), large: require('../../assets/cars/model-3.png') },
   X: { small: require('../../assets/cars/model-x-small.png'), large: require('../../assets/cars/model-x.png') },
   Y: { small: require('../../assets/cars/model-y-small.png'), large: require('../../assets/cars/model-y.png') },
-  Cybertruck: { small: require('../../assets/cars/cybertruck-small.png'), large: require('../../assets/cars/cybertruck.png') },
+  Cybertruck: {
+    small: require('../../assets/cars/cybertruck-small.png'),
+    large: require('../../assets/cars/cybertruck.png'),
+  },
 };
 
 interface CarIllustrationProps {

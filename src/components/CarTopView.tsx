@@ -68,7 +68,13 @@ export function CarTopView({ windows, tires, height = 136 }: CarTopViewProps): R
           <Path d="M41 281L60 281C60 318 58 350 54 382C45 356 41 320 41 281Z" fill={getWindowFill(rear)} />
           <Path d="M43 58C47 38 60 26 80 20C72 36 60 48 43 58Z" fill={GLASS_FILL} />
           <Path d="M40 438C48 454 62 462 86 465L84 469C60 467 46 461 40 446Z" fill="#8B92A9" />
-          <Path d="M54 132C56 92 68 52 90 26" fill="none" stroke={OUTLINE_COLOR} strokeOpacity={0.45} strokeWidth={1.5} />
+          <Path
+            d="M54 132C56 92 68 52 90 26"
+            fill="none"
+            stroke={OUTLINE_COLOR}
+            strokeOpacity={0.45}
+            strokeWidth={1.5}
+          />
         </G>
       ))}
     </Svg>

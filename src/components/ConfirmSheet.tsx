@@ -48,7 +48,12 @@ export function ConfirmSheet({
       <Text color="textSecondary">{message}</Text>
       {children}
       {error ? <Banner tone="error" message={error} /> : null}
-      <Button label={confirmLabel} variant={destructive ? 'destructive' : 'primary'} loading={loading} onPress={onConfirm} />
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'destructive' : 'primary'}
+        loading={loading}
+        onPress={onConfirm}
+      />
       <Button label={cancelLabel ?? t('actions.cancel')} variant="text" onPress={onClose} />
     </BottomSheet>
   );

@@ -8,7 +8,10 @@ import { IconContainer } from './IconContainer';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface MenuRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'testID'> {
+export interface MenuRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'testID'
+> {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;

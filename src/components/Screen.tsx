@@ -62,7 +62,10 @@ export function Screen({
     <View
       testID={testID}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.fill, { backgroundColor: colors.background, paddingLeft: insets.left, paddingRight: insets.right }]}
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       {hero != null && <LightStatusBar />}
       <View style={{ height: insets.top, backgroundColor: hero ? heroTopColor : undefined }} />

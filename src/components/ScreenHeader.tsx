@@ -57,7 +57,10 @@ export function StepHeader({ step, stepCount, onBack, actions }: StepHeaderProps
     <CenteredHeader onBack={onBack} actions={actions}>
       <View accessible role="img" aria-label={t('step', { step, stepCount })} style={styles.steps}>
         {Array.from({ length: stepCount }, (_, index) => (
-          <View key={index} style={[styles.step, { backgroundColor: index < step ? colors.accent : colors.sliderTrack }]} />
+          <View
+            key={index}
+            style={[styles.step, { backgroundColor: index < step ? colors.accent : colors.sliderTrack }]}
+          />
         ))}
       </View>
     </CenteredHeader>

@@ -113,7 +113,11 @@ export function Slider({
                 key={start}
                 style={[
                   styles.marker,
-                  { left: getPercentage(start - min), width: getPercentage(end - start), backgroundColor: colors.warning },
+                  {
+                    left: getPercentage(start - min),
+                    width: getPercentage(end - start),
+                    backgroundColor: colors.warning,
+                  },
                 ]}
               />
             ))}

@@ -3,6 +3,7 @@ export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
 export * from './CarIllustration';
+export * from './CarSwitcher';
 export * from './CarTopView';
 export * from './Card';
 export * from './Chip';

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { LiveConnection } from '@/api/live/connection';
 import type { LogbookApi } from '@/api/LogbookApi';
+import type { DateTimePicker } from '@/platform/dateTimePicker';
 import type { Network } from '@/platform/network';
 import type { SecureStorage } from '@/platform/secureStorage';
 
@@ -10,6 +11,7 @@ import type { Clock } from './clock';
 /** The parts that an entry point supplies: native adapters in the release, stand-ins in dev/. */
 export interface Adapters {
   clock: Clock;
+  DateTimePicker: DateTimePicker;
   network: Network;
   secureStorage: SecureStorage;
 }

@@ -1,3 +1,4 @@
+import { NativeDateTimePicker } from '@/platform/NativeDateTimePicker';
 import { nativeNetwork } from '@/platform/nativeNetwork';
 import { nativeSecureStorage } from '@/platform/nativeSecureStorage';
 
@@ -6,6 +7,7 @@ import type { Adapters } from './Services';
 
 export const nativeAdapters: Adapters = {
   clock: systemClock,
+  DateTimePicker: NativeDateTimePicker,
   network: nativeNetwork,
   secureStorage: nativeSecureStorage,
 };
