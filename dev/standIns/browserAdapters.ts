@@ -1,12 +1,16 @@
 import { type Adapters, systemClock } from '@/services';
 
+import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
 import { browserSecureStorage } from './browserSecureStorage';
 import { TypedDateTimePicker } from './TypedDateTimePicker';
+import { svgMap } from './svgMap';
 
 export const browserAdapters: Adapters = {
   clock: systemClock,
   DateTimePicker: TypedDateTimePicker,
+  files: browserFiles,
+  map: svgMap,
   network: browserNetwork,
   secureStorage: browserSecureStorage,
 };

@@ -4,10 +4,12 @@ import { createServices } from '@/services/createServices';
 import { createMemoryApi } from '../api';
 import { TEST_NOW } from '../api/fixtures/time';
 import type { MemoryApi } from '../api/memoryApi';
+import { FakeFiles } from '../standIns/FakeFiles';
 import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
 import { FakeNetwork } from '../standIns/FakeNetwork';
 import { createMemorySecureStorage } from '../standIns/memorySecureStorage';
 import { TypedDateTimePicker } from '../standIns/TypedDateTimePicker';
+import { svgMap } from '../standIns/svgMap';
 
 export interface TestServicesOptions {
   api?: MemoryApi;
@@ -25,6 +27,8 @@ function createTestAdapters(): Adapters {
   return {
     clock: createFixedClock(TEST_NOW),
     DateTimePicker: TypedDateTimePicker,
+    files: new FakeFiles(),
+    map: svgMap,
     network: new FakeNetwork(),
     secureStorage: createMemorySecureStorage(),
   };

@@ -3,6 +3,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { LiveConnection } from '@/api/live/connection';
 import type { LogbookApi } from '@/api/LogbookApi';
 import type { DateTimePicker } from '@/platform/dateTimePicker';
+import type { Files } from '@/platform/files';
+import type { MapService } from '@/platform/map';
 import type { Network } from '@/platform/network';
 import type { SecureStorage } from '@/platform/secureStorage';
 
@@ -12,6 +14,8 @@ import type { Clock } from './clock';
 export interface Adapters {
   clock: Clock;
   DateTimePicker: DateTimePicker;
+  files: Files;
+  map: MapService;
   network: Network;
   secureStorage: SecureStorage;
 }

@@ -1,4 +1,6 @@
 import { NativeDateTimePicker } from '@/platform/NativeDateTimePicker';
+import { nativeFiles } from '@/platform/nativeFiles';
+import { nativeMap } from '@/platform/nativeMap';
 import { nativeNetwork } from '@/platform/nativeNetwork';
 import { nativeSecureStorage } from '@/platform/nativeSecureStorage';
 
@@ -8,6 +10,8 @@ import type { Adapters } from './Services';
 export const nativeAdapters: Adapters = {
   clock: systemClock,
   DateTimePicker: NativeDateTimePicker,
+  files: nativeFiles,
+  map: nativeMap,
   network: nativeNetwork,
   secureStorage: nativeSecureStorage,
 };

@@ -35,6 +35,7 @@ export async function clearSession(services: Services, status: 'signedOut' | 'ex
   await services.secureStorage.removeItem(SESSION_TOKEN_KEY);
 
   services.queryClient.clear();
+  services.files.clearSharedFiles();
   useSelectedCarStore.setState({ carId: null });
   useConnectionStore.setState({ lastSyncedAt: null });
   await Promise.all([offlineCopyOptions.persister.removeClient()]);

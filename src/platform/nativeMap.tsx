@@ -1,0 +1,114 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import NativeMapView, {
+  Circle,
+  Marker,
+  Polyline,
+  type LatLng,
+  type MapMarker as NativeMarker,
+} from 'react-native-maps';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useTheme } from '@/theme';
+
+import type { GeoPoint, MapService, MapViewProps } from './map';
+
+/** Google Maps anchors a marker at its bottom edge by default; Apple Maps centers it. */
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function toLatLng({ lat, lon }: GeoPoint): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function MapView(props: MapViewProps): ReactElement {
+  const { bounds, padding, polylines = [], circle, markers = [], movingMarker, isInteractive, onPress } = props;
+  const { south, west, north, east } = bounds;
+  const { top, right, bottom, left } = padding;
+  const { colors, isDark } = useTheme();
+  const { width, height, onLayout } = useLayoutSize();
+  const mapRef = useRef<NativeMapView>(null);
+  const [readyCount, setReadyCount] = useState(0);
+
+  useEffect(() => {
+    // Android cannot fit a camera before the map is both ready and laid out.
+    if (readyCount === 0 || width === 0 || height === 0) return;
+    const corners = [toLatLng({ lat: south, lon: west }), toLatLng({ lat: north, lon: east })];
+    mapRef.current?.fitToCoordinates(corners, { edgePadding: { top, right, bottom, left }, animated: false });
+  }, [readyCount, width, height, south, west, north, east, top, right, bottom, left]);
+
+  return (
+    <NativeMapView
+      // Google Maps reads userInterfaceStyle only when the view is created.
+      key={isDark ? 'dark' : 'light'}
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      initialRegion={{
+        latitude: (south + north) / 2,
+        longitude: (west + east) / 2,
+        latitudeDelta: north - south,
+        longitudeDelta: east - west,
+      }}
+      loadingBackgroundColor={colors.surfaceVariant}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsPointsOfInterests={false}
+      onLayout={onLayout}
+      onMapReady={() => setReadyCount((count) => count + 1)}
+      onPress={({ nativeEvent: { coordinate } }) => onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })}
+    >
+      {circle && (
+        <Circle
+          center={toLatLng(circle.center)}
+          radius={circle.radiusMeters}
+          strokeColor={circle.strokeColor}
+          strokeWidth={1.5}
+          fillColor={circle.fillColor}
+        />
+      )}
+      {polylines.map((polyline, index) => (
+        <Polyline
+          key={index}
+          zIndex={index}
+          coordinates={polyline.points.map(toLatLng)}
+          strokeColor={polyline.color}
+          strokeWidth={polyline.width}
+          lineDashPattern={polyline.dashPattern}
+          lineCap="round"
+          lineJoin="round"
+        />
+      ))}
+      {markers.map((marker, index) => (
+        <Marker key={index} zIndex={index} coordinate={toLatLng(marker.position)} anchor={CENTER_ANCHOR}>
+          {marker.content}
+        </Marker>
+      ))}
+      {movingMarker && <MovingMarker {...movingMarker} zIndex={markers.length} />}
+    </NativeMapView>
+  );
+}
+
+type MovingMarkerProps = NonNullable<MapViewProps['movingMarker']> & { zIndex: number };
+
+function MovingMarker({ position, content, zIndex }: MovingMarkerProps): ReactElement {
+  const markerRef = useRef<NativeMarker>(null);
+  const [initialCoordinate] = useState(() => toLatLng(position.get()));
+  const moveMarker = (point: GeoPoint) => markerRef.current?.setCoordinates(toLatLng(point));
+  useAnimatedReaction(
+    () => position.get(),
+    (point) => scheduleOnRN(moveMarker, point),
+  );
+  return (
+    <Marker ref={markerRef} zIndex={zIndex} coordinate={initialCoordinate} anchor={CENTER_ANCHOR}>
+      {content}
+    </Marker>
+  );
+}
+
+export const nativeMap: MapService = { MapView };
