@@ -2,7 +2,9 @@
 
 from pydantic import AnyUrl, SecretStr
 
+from dev.fake_tesla.settings import build_tesla_settings
 from joulebook.settings import Settings
+from joulebook.tesla.settings import TeslaSettings
 
 
 class DevSettings(Settings):
@@ -13,3 +15,4 @@ class DevSettings(Settings):
     telemetry_broker_url: str = "redis://127.0.0.1:6379/0"
     smtp_url: AnyUrl = AnyUrl("smtp://127.0.0.1:5102")
     mail_from: str = "Joulebook <no-reply@joulebook.example>"
+    tesla: TeslaSettings = build_tesla_settings("http://127.0.0.1:5103")

@@ -23,6 +23,8 @@ from joulebook.mail import SmtpMailer
 from joulebook.schedule import init_celery
 from joulebook.services import Services
 from joulebook.settings import Settings
+from joulebook.tesla import routes as tesla_routes
+from joulebook.tesla.commands import tesla_commands
 
 MAX_BODY_BYTES = 64 * 1024
 CONNECTION_TIMEOUT_SECONDS = 5
@@ -33,6 +35,9 @@ BLUEPRINTS = [
     auth_routes.sign_out_blueprint,
     account_routes.blueprint,
     car_routes.blueprint,
+    tesla_routes.linking_blueprint,
+    tesla_routes.links_blueprint,
+    tesla_routes.partner_blueprint,
 ]
 
 
@@ -94,5 +99,6 @@ def create_app(services: Services | None = None) -> JoulebookApp:
     limiter.init_app(app)
     init_celery(app, settings)
     init_live_updates(app, settings)
+    app.cli.add_command(tesla_commands)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

@@ -8,9 +8,11 @@ from flask import Flask
 
 from joulebook.auth.tasks import purge_expired_credentials
 from joulebook.settings import Settings
+from joulebook.tesla.tasks import dispatch_tesla_upkeep
 
 PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
     (purge_expired_credentials, timedelta(hours=1)),
+    (dispatch_tesla_upkeep, timedelta(seconds=5)),
 ]
 
 
@@ -26,6 +28,9 @@ def init_celery(app: Flask, settings: Settings) -> None:
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
+        # A worker takes from both queues in turn, so a backlog during a Tesla outage does not hold up telemetry.
+        task_queues={"celery": {}, "tesla": {"routing_key": "tesla"}},
+        task_routes={"joulebook.tesla.*": {"queue": "tesla"}},
         # Each run does all the work that is due, so a run that waited longer than its interval is redundant.
         beat_schedule={
             task.name: {"task": task.name, "schedule": interval, "options": {"expires": interval.total_seconds()}}

@@ -5,6 +5,8 @@ from decimal import Decimal
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from joulebook.tesla.settings import TeslaSettings
+
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
@@ -17,6 +19,8 @@ class Settings(BaseSettings):
 
     smtp_url: AnyUrl
     mail_from: str
+
+    tesla: TeslaSettings = Field(default_factory=TeslaSettings)
 
     trusted_proxy_count: int = Field(default=0, ge=0)
     sign_in_address_limit: str = "30 per 10 minutes"

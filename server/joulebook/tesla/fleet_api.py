@@ -10,7 +10,7 @@ from pydantic import BaseModel, ValidationError
 
 from joulebook.tesla.errors import (
     AccessTokenRejectedError,
-    LinkExpiredError,
+    MissingScopeError,
     TeslaError,
     TeslaUnavailableError,
     VehicleNotFoundError,
@@ -140,7 +140,7 @@ class FleetApi:
                 return AccessTokenRejectedError(message)
             # Other 403s, such as our own billing limit, say nothing about the user's authorization.
             case HTTPStatus.FORBIDDEN if "missing scopes" in response.text.lower():
-                return LinkExpiredError(message)
+                return MissingScopeError(message)
             case HTTPStatus.NOT_FOUND:
                 return VehicleNotFoundError(message)
             case HTTPStatus.MISDIRECTED_REQUEST:

@@ -63,7 +63,7 @@ def exchange_code(settings: TeslaSettings, code: str) -> TokenSet:
             if error.error in INVALID_CODE_ERRORS:
                 raise InvalidCodeError(f"code exchange failed with {error.error}") from None
             raise
-        return _parse_token_set(token)
+        return parse_token_set(token)
 
 
 def refresh_tokens(settings: TeslaSettings, refresh_token: str) -> TokenSet:
@@ -74,7 +74,7 @@ def refresh_tokens(settings: TeslaSettings, refresh_token: str) -> TokenSet:
             if error.error in TERMINAL_REFRESH_ERRORS:
                 raise LinkExpiredError(f"token refresh failed with {error.error}") from None
             raise
-        return _parse_token_set(token)
+        return parse_token_set(token)
 
 
 def fetch_partner_token(settings: TeslaSettings, region: Region) -> str:
@@ -88,7 +88,7 @@ def fetch_partner_token(settings: TeslaSettings, region: Region) -> str:
 def revoke_refresh_token(settings: TeslaSettings, refresh_token: str) -> None:
     """Tesla does not document this endpoint, so any answer but an outage or a rate limit is final."""
     with _open_session(settings) as session:
-        response = session.revoke_token(settings.revoke_url, token=refresh_token, token_type_hint="refresh_token")
+        response = session.revoke_token(settings.revoke_url, refresh_token, "refresh_token")  # type: ignore[no-untyped-call]
     if response.status_code == HTTPStatus.TOO_MANY_REQUESTS or response.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
         raise TeslaUnavailableError(f"token revocation returned status {response.status_code}")
 
@@ -114,7 +114,7 @@ def _open_session(
         raise TeslaUnavailableError(f"OAuth request failed with {type(error).__name__}") from None
 
 
-def _parse_token_set(token: Mapping[str, Any]) -> TokenSet:
+def parse_token_set(token: Mapping[str, Any]) -> TokenSet:
     # The token came straight from Tesla over TLS, so its signature needs no check.
     payload = token["access_token"].split(".")[1]
     claims = AccessTokenClaims.model_validate_json(base64.urlsafe_b64decode(payload + "=="))

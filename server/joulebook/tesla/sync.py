@@ -1,0 +1,118 @@
+"""Bringing each car's telemetry configuration in line with ownership, subscription, consent and firmware."""
+
+import hashlib
+import json
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from joulebook.billing.service import is_recording_allowed
+from joulebook.database import db
+from joulebook.services import get_now
+from joulebook.tesla.cleanup import delete_account, stop_recording
+from joulebook.tesla.eligibility import Eligibility, assess_eligibility, has_virtual_key_support, parse_version
+from joulebook.tesla.errors import VehicleNotFoundError
+from joulebook.tesla.fleet_api import FleetApi
+from joulebook.tesla.locks import lock_account, lock_links
+from joulebook.tesla.models import CarLink, LinkStatus
+from joulebook.tesla.responses import FleetStatus, Vehicle
+from joulebook.tesla.telemetry_config import Category, build_telemetry_config
+from joulebook.tesla.tokens import call_fleet_api
+
+# With an expiry, a configuration that this server has lost track of ends by itself.
+CONFIG_LIFETIME = timedelta(days=350)
+CONFIG_RENEWAL_MARGIN = timedelta(days=60)
+UNUSED_ACCOUNT_LIFETIME = timedelta(days=1)
+
+STATUS_BY_SKIP_REASON: dict[str | None, LinkStatus] = {
+    "unsupported_firmware": "unsupported_firmware",
+    "unsupported_hardware": "unsupported_hardware",
+    "max_configs": "max_configs",
+}
+
+
+def sync_account(account_id: UUID) -> None:
+    """Raise TeslaError when Tesla fails. The changes that need no answer from Tesla are committed before that."""
+    account = lock_account(account_id)
+    if account is None:
+        return
+    links = lock_links(CarLink.account_id == account_id)
+    if not links and get_now() - account.authorized_at >= UNUSED_ACCOUNT_LIFETIME:
+        delete_account(account)
+    if not links or account.is_expired:
+        db.session.commit()
+        return
+    for link in links:
+        if not is_recording_allowed(link.car.user, get_now()):
+            stop_recording(link, "subscription_lapsed")
+    db.session.commit()
+    # This runs for a lapsed subscription too, so that the refresh token is still valid at renewal.
+    call_fleet_api(account_id, lambda api: _sync_links(api, account_id))
+
+
+def _sync_links(api: FleetApi, account_id: UUID) -> None:
+    vins = db.session.scalars(select(CarLink.vin).where(CarLink.account_id == account_id)).all()
+    owned_vehicles = {vehicle.vin: vehicle for vehicle in api.list_vehicles() if vehicle.is_owned}
+    # Cars that have left the account come first: a later failure must not keep them recording.
+    for link in lock_links(CarLink.account_id == account_id, CarLink.vin.in_(set(vins) - owned_vehicles.keys())):
+        stop_recording(link, "not_in_account")
+    db.session.commit()
+
+    owned_vins = [vin for vin in vins if vin in owned_vehicles]
+    fleet_status = api.fetch_fleet_status(owned_vins)
+    for vin in owned_vins:
+        # Consent and subscription are read again under the lock, so the last sync to finish has the newest values.
+        db.session.expire_all()
+        for link in lock_links(CarLink.account_id == account_id, CarLink.vin == vin):
+            _sync_link(api, link, owned_vehicles[vin], fleet_status)
+        db.session.commit()
+
+
+def _sync_link(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: FleetStatus) -> None:
+    if link.status == "token_expired" or not is_recording_allowed(link.car.user, get_now()):
+        return
+    try:
+        link.status = _apply_config(api, link, vehicle, fleet_status)
+    except VehicleNotFoundError:
+        stop_recording(link, "not_in_account")
+        return
+    link.car.is_recording = True
+    link.car.name = vehicle.display_name or link.car.name
+
+
+def _apply_config(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: FleetStatus) -> LinkStatus:
+    info = fleet_status.get_info(link.vin)
+    eligibility = assess_eligibility(vehicle, fleet_status)
+    config = build_telemetry_config(api.settings, _get_allowed_categories(link), parse_version(info.firmware_version))
+    digest = hashlib.sha256(json.dumps(config, sort_keys=True).encode()).hexdigest()
+    if eligibility is Eligibility.READY and _is_config_current(link, digest) and api.has_telemetry_config(link.vin):
+        return "active"
+
+    # Sent whatever the eligibility, because the reported pairing state lags and skipped_vehicles does not.
+    expires_at = get_now() + CONFIG_LIFETIME
+    result = api.create_telemetry_config(link.vin, {**config, "exp": int(expires_at.timestamp())})
+    skip_reason = result.get_skip_reason(link.vin)
+    if skip_reason is None and result.updated_vehicles > 0:
+        link.config_digest, link.config_expires_at = digest, expires_at
+        return "streaming_disabled" if eligibility is Eligibility.STREAMING_DISABLED else "active"
+    link.config_digest = None
+    if skip_reason != "missing_key":
+        return STATUS_BY_SKIP_REASON.get(skip_reason, "rejected")
+    if not has_virtual_key_support(link.vin, info):
+        return "streaming_disabled"
+    return "key_limit_reached" if eligibility is Eligibility.KEY_LIMIT_REACHED else "key_missing"
+
+
+def _is_config_current(link: CarLink, digest: str) -> bool:
+    is_expiring = link.config_expires_at is None or link.config_expires_at - get_now() < CONFIG_RENEWAL_MARGIN
+    return link.config_digest == digest and not is_expiring
+
+
+def _get_allowed_categories(link: CarLink) -> set[Category]:
+    categories: set[Category] = set()
+    if link.car.user.has_location_consent and link.account.has_location_scope:
+        categories.add("location")
+    if link.car.user.has_diagnostics_consent:
+        categories.add("diagnostics")
+    return categories

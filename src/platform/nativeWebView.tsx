@@ -1,0 +1,28 @@
+import { Linking } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import type { WebBrowser, WebViewProps } from './webView';
+
+// The library hands a URL outside originWhitelist to the system. With every origin listed, shouldNavigate decides.
+const ALL_ORIGINS = ['*'];
+
+function NativeWebView({ url, accessibilityLabel, shouldNavigate, onLoad, onError }: WebViewProps) {
+  return (
+    <WebView
+      source={{ uri: url }}
+      accessibilityLabel={accessibilityLabel}
+      incognito
+      originWhitelist={ALL_ORIGINS}
+      setSupportMultipleWindows={false}
+      // Subframes are exempt because a sign-in page embeds a third party's captcha.
+      onShouldStartLoadWithRequest={(request) => request.isTopFrame === false || shouldNavigate(request.url)}
+      onLoad={onLoad}
+      onError={onError}
+    />
+  );
+}
+
+export const nativeWebBrowser: WebBrowser = {
+  WebView: NativeWebView,
+  openUrl: (url) => Linking.openURL(url),
+};
