@@ -10,6 +10,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "screen_view_counts",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("screen", sa.Text(), nullable=False),
+        sa.Column("view_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("day", "screen", name=op.f("pk_screen_view_counts")),
+    )
+    op.create_table(
         "sign_in_challenges",
         sa.Column("email_hash", sa.LargeBinary(), nullable=False),
         sa.Column("code_hash", sa.LargeBinary(), nullable=True),
@@ -18,6 +25,17 @@ def upgrade() -> None:
         sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_challenges")),
     )
+    op.create_table(
+        "tesla_cleanups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("region", sa.Enum("na", "eu", native_enum=False, length=32), nullable=False),
+        sa.Column("vin", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tesla_cleanups")),
+    )
+    op.create_index(op.f("ix_tesla_cleanups_due_at"), "tesla_cleanups", ["due_at"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -90,6 +108,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_subscriptions")),
     )
     op.create_table(
+        "tesla_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("region", sa.Enum("na", "eu", native_enum=False, length=32), nullable=False),
+        sa.Column("authorized_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_location_scope", sa.Boolean(), nullable=False),
+        sa.Column("encrypted_access_token", sa.LargeBinary(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=False),
+        sa.Column("access_token_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_expired", sa.Boolean(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tesla_accounts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tesla_accounts")),
+        sa.UniqueConstraint("user_id", "subject", name=op.f("uq_tesla_accounts_user_id_subject")),
+    )
+    op.create_index(op.f("ix_tesla_accounts_due_at"), "tesla_accounts", ["due_at"], unique=False)
+    op.create_index(op.f("ix_tesla_accounts_subject"), "tesla_accounts", ["subject"], unique=False)
+    op.create_table(
         "alert_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("car_id", sa.Uuid(), nullable=False),
@@ -109,6 +146,41 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("delivered_at IS NULL"),
     )
+    op.create_table(
+        "car_links",
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("vin", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "key_missing",
+                "key_limit_reached",
+                "streaming_disabled",
+                "unsupported_firmware",
+                "unsupported_hardware",
+                "max_configs",
+                "rejected",
+                "not_in_account",
+                "subscription_lapsed",
+                "token_expired",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("config_digest", sa.Text(), nullable=True),
+        sa.Column("config_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["tesla_accounts.id"], name=op.f("fk_car_links_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_car_links_car_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("car_id", name=op.f("pk_car_links")),
+        sa.UniqueConstraint("vin", name=op.f("uq_car_links_vin")),
+    )
+    op.create_index(op.f("ix_car_links_account_id"), "car_links", ["account_id"], unique=False)
     op.create_table(
         "charge_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -191,11 +263,16 @@ def downgrade() -> None:
     op.drop_table("trips")
     op.drop_index(op.f("ix_charge_sessions_car_id_start_at_id"), table_name="charge_sessions")
     op.drop_table("charge_sessions")
+    op.drop_index(op.f("ix_car_links_account_id"), table_name="car_links")
+    op.drop_table("car_links")
     op.drop_index(
         "ix_alert_events_undelivered", table_name="alert_events", postgresql_where=sa.text("delivered_at IS NULL")
     )
     op.drop_index(op.f("ix_alert_events_car_id_at"), table_name="alert_events")
     op.drop_table("alert_events")
+    op.drop_index(op.f("ix_tesla_accounts_subject"), table_name="tesla_accounts")
+    op.drop_index(op.f("ix_tesla_accounts_due_at"), table_name="tesla_accounts")
+    op.drop_table("tesla_accounts")
     op.drop_table("subscriptions")
     op.drop_index("uq_cars_recording_vin", table_name="cars", postgresql_where=sa.text("is_recording"))
     op.drop_index(op.f("ix_cars_user_id"), table_name="cars")
@@ -203,4 +280,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_tesla_cleanups_due_at"), table_name="tesla_cleanups")
+    op.drop_table("tesla_cleanups")
     op.drop_table("sign_in_challenges")
+    op.drop_table("screen_view_counts")
