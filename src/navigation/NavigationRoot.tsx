@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
 
+import { ToastHost } from '@/components';
 import { createNavigationTheme, useTheme } from '@/theme';
 
 import type { RootStackParamList } from './types';
@@ -19,6 +20,7 @@ export function NavigationRoot({ children, ...containerProps }: NavigationRootPr
     <NavigationContainer {...containerProps} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <ToastHost />
     </NavigationContainer>
   );
 }

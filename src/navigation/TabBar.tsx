@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function openTab({ key, name }: { key: string; name: string }): void {
     // useScrollToTop listens for tabPress.
@@ -26,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderTopColor: colors.border },

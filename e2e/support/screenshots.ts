@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const VARIANTS = {
+  light: { viewport: PHONE_VIEWPORT, colorScheme: 'light' },
+  dark: { viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
+  tablet: { viewport: { width: 1180, height: 820 }, colorScheme: 'light' },
+  'tablet-portrait': { viewport: { width: 820, height: 1180 }, colorScheme: 'dark' },
+  small: { viewport: { width: 320, height: 568 }, colorScheme: 'light' },
+} as const;
+
+type VariantName = keyof typeof VARIANTS;
+
+const variantNames = (process.env.SCREENSHOT_VARIANTS ?? 'light,dark,tablet').split(',') as VariantName[];
+
+/** Ends the capture of an endless list. */
+const MAX_HEIGHT = 2400;
+/** React Native lays out, measures and lays out again, with no event for the end of that. */
+const LAYOUT_DELAY_MS = 500;
+
+/** The app scrolls inside the viewport, so Playwright's fullPage option sees no overflow. */
+function measureScrollOverflow(page: Page): Promise<number> {
+  return page.evaluate(() => {
+    const overflows = Array.from(document.querySelectorAll('div'))
+      .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+      .filter((element) => !element.closest('[aria-hidden="true"]'))
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflows);
+  });
+}
+
+async function resizeViewport(page: Page, viewport: { width: number; height: number }): Promise<void> {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+export async function captureVariants(page: Page, name: string): Promise<void> {
+  const initialViewport = page.viewportSize() ?? PHONE_VIEWPORT;
+  for (const variantName of variantNames) {
+    const { viewport, colorScheme } = VARIANTS[variantName];
+    await page.emulateMedia({ colorScheme });
+    await resizeViewport(page, viewport);
+    const overflow = await measureScrollOverflow(page);
+    if (overflow > 0) {
+      await resizeViewport(page, { ...viewport, height: Math.min(viewport.height + overflow, MAX_HEIGHT) });
+    }
+    await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  await resizeViewport(page, initialViewport);
+}

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createServices } from '@/services/createServices';
+import { nativeAdapters } from '@/services/nativeAdapters';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the API when the app is built');
+}
+
+const services = createServices(nativeAdapters, apiUrl);
+
+registerRootComponent(() => createElement(App, { services }));

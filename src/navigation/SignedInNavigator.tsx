@@ -1,0 +1,48 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import { useAccount } from '@/api/account/hooks';
+import { useCars } from '@/api/cars/hooks';
+import { AccountLoadingScreen } from '@/screens/onboarding/AccountLoadingScreen';
+
+import { gates } from './gates';
+import { type DetailScreen, detailScreens } from './screens';
+import { Stack, stackScreenOptions } from './stack';
+import { TabNavigator } from './TabNavigator';
+import type { DetailParamList } from './types';
+
+type DetailName = keyof DetailParamList;
+
+const detailEntries = Object.entries(detailScreens) as [DetailName, DetailScreen<DetailName>][];
+
+export function SignedInNavigator(): ReactElement {
+  const account = useAccount();
+  const cars = useCars();
+
+  if (!account.data || !cars.data) {
+    return (
+      <AccountLoadingScreen
+        error={account.error ?? cars.error}
+        onRetry={() => void Promise.all([account.refetch(), cars.refetch()])}
+      />
+    );
+  }
+
+  const gate = gates.find(({ isRequired }) => isRequired(account.data, cars.data));
+  return (
+    <Stack.Navigator screenOptions={stackScreenOptions}>
+      {/* A new navigationKey closes the screens that were open above the previous gate or the tabs. */}
+      <Stack.Group navigationKey={gate?.name ?? 'Tabs'}>
+        {gate ? (
+          <Stack.Screen name="Gate" component={gate.component} />
+        ) : (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        )}
+        {detailEntries
+          .filter(([, screen]) => !gate || screen.isAvailableDuringGate)
+          .map(([name, { component, options }]) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
+          ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { useDeviceDefaults } from '@/api/account/useDeviceDefaults';
+import { linking } from '@/navigation/linking';
+import { NavigationRoot } from '@/navigation/NavigationRoot';
+import { SignedInNavigator } from '@/navigation/SignedInNavigator';
+import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
+import { useIsOffline } from '@/store/connection';
+import { useSessionStore } from '@/store/session';
+
+import { BannerFrame } from './BannerFrame';
+import { ErrorBoundary } from './ErrorBoundary';
+import { OfflineBanner } from './OfflineBanner';
+import { useLiveUpdates } from './useLiveUpdates';
+import { useNetworkStatus } from './useNetworkStatus';
+
+/** The app on the real server: sign-in, or the signed-in account's screens. */
+export function AccountRoot(): ReactElement {
+  const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
+  useNetworkStatus();
+  return (
+    <ErrorBoundary>
+      {isSignedIn ? (
+        <SignedInRoot />
+      ) : (
+        <NavigationRoot>
+          <SignedOutNavigator />
+        </NavigationRoot>
+      )}
+    </ErrorBoundary>
+  );
+}
+
+/** Hooks that run for as long as an account is signed in belong here. */
+function SignedInRoot(): ReactElement {
+  const isOffline = useIsOffline();
+  useLiveUpdates();
+  useDeviceDefaults();
+  return (
+    <NavigationRoot linking={linking}>
+      <BannerFrame banner={isOffline ? <OfflineBanner /> : null}>
+        <SignedInNavigator />
+      </BannerFrame>
+    </NavigationRoot>
+  );
+}
