@@ -9,7 +9,8 @@ import { useTheme } from '@/theme';
 type Point = [x: number, y: number];
 
 const MAX_CAR_WIDTH = 600;
-const CAR_WIDTH_RATIO = 1.04;
+const CAR_WIDTH_PER_WINDOW_WIDTH = 1.04;
+const CAR_WIDTH_PER_WINDOW_HEIGHT = 0.52;
 const HEIGHT_PER_CAR_WIDTH = 0.52;
 
 /** Fractions of the artwork's width and height. */
@@ -29,9 +30,13 @@ const TREND_POINTS: Point[] = [
 /** A car in front of a decorative trend line. */
 export function WelcomeArtwork(): ReactElement {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, height: windowHeight } = useWindowDimensions();
   const gradientId = useId();
-  const carWidth = Math.min(width * CAR_WIDTH_RATIO, MAX_CAR_WIDTH);
+  const carWidth = Math.min(
+    width * CAR_WIDTH_PER_WINDOW_WIDTH,
+    windowHeight * CAR_WIDTH_PER_WINDOW_HEIGHT,
+    MAX_CAR_WIDTH,
+  );
   const height = carWidth * HEIGHT_PER_CAR_WIDTH;
 
   const scalePoint = ([x, y]: Point): Point => [x * width, y * height];

@@ -29,6 +29,6 @@ export function WelcomeFeatures(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  features: { flexDirection: 'row', marginTop: spacing.md },
+  features: { flexDirection: 'row', marginVertical: spacing.md },
   feature: { flex: 1, alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo, Button, HeroSurface, Icon, LightStatusBar, Text } from '@/components';
@@ -10,22 +10,27 @@ import { spacing } from '@/theme';
 import { WelcomeArtwork } from './WelcomeArtwork';
 import { WelcomeFeatures } from './WelcomeFeatures';
 
+/** A shorter window gets a smaller headline and no feature row. */
+const MIN_FULL_LAYOUT_HEIGHT = 740;
+
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const headlineVariant = isCompact ? 'headline' : 'displaySmall';
   return (
     <HeroSurface shape="screen">
       <LightStatusBar />
       <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
         <View style={[styles.column, styles.introduction]}>
-          <View style={styles.brand}>
+          <View style={[styles.brand, !isCompact && styles.spaciousBrand]}>
             <AppLogo />
             <Text variant="titleLarge">{t('common:appName')}</Text>
           </View>
-          <Text role="heading" variant="displaySmall">
+          <Text role="heading" variant={headlineVariant}>
             {t('welcome.headline')}
             {'\n'}
-            <Text variant="displaySmall" color="accentText">
+            <Text variant={headlineVariant} color="accentText">
               {t('welcome.headlineAccent')}
             </Text>
           </Text>
@@ -34,9 +39,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           </Text>
         </View>
         <WelcomeArtwork />
-        <View style={styles.column}>
-          <WelcomeFeatures />
-        </View>
+        <View style={styles.column}>{!isCompact && <WelcomeFeatures />}</View>
       </ScrollView>
       <View style={[styles.column, styles.actions, { paddingBottom: spacing.lg + insets.bottom }]}>
         <Button variant="inverse" label={t('welcome.signIn')} onPress={() => navigation.navigate('SignIn')} />
@@ -52,10 +55,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: spacing.lg },
+  content: { flexGrow: 1, justifyContent: 'space-between' },
   column: { width: '100%', maxWidth: 520, alignSelf: 'center', paddingHorizontal: spacing.xxl },
   introduction: { gap: spacing.md, paddingTop: spacing.xxl },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xl },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  spaciousBrand: { marginBottom: spacing.xl },
   message: { fontSize: 16, lineHeight: 24 },
   actions: { gap: spacing.md, paddingTop: spacing.md },
   footnote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, marginTop: spacing.xs },
