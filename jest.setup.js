@@ -5,3 +5,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 require('react-native-reanimated').setUpTests();
+
+// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, which logs a warning for each call.
+const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -8,6 +8,8 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: FontWeight;
   align?: TextStyle['textAlign'];
+  /** Gives digits one width. Inter also widens hyphens then, so it suits figures and not prose. */
+  tabular?: boolean;
 }
 
 /** Display sizes are legible as they are, and a figure must fit one line of a 320-point screen. */
@@ -18,6 +20,7 @@ export function Text({
   color = 'textPrimary',
   weight,
   align,
+  tabular = false,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -27,7 +30,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
-        styles.text,
+        tabular && styles.tabular,
         typography[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
@@ -38,5 +41,5 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -19,7 +19,7 @@ export function Value({ quantity, variant = 'titleLarge', ...textProps }: ValueP
   const { t } = useTranslation();
   if (typeof quantity === 'string') {
     return (
-      <Text variant={variant} {...textProps}>
+      <Text tabular variant={variant} {...textProps}>
         {quantity}
       </Text>
     );
@@ -39,7 +39,7 @@ export function Value({ quantity, variant = 'titleLarge', ...textProps }: ValueP
     </Text>
   );
   return (
-    <Text variant={variant} {...textProps}>
+    <Text tabular variant={variant} {...textProps}>
       {quantity.value}
       {quantity.unit !== '' && renderUnit(quantity.unit)}
       {quantity.remainder && ` ${quantity.remainder.value}`}
