@@ -1,11 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, type ReactElement } from 'react';
+import { create } from 'zustand';
 
-/** Light status bar text for a dark screen, only while that screen is focused and reaches under the status bar. */
+const useDarkScreenCount = create(() => 0);
+
+/** True while the focused screen has a dark top edge, which a banner above it should continue. */
+export function useHasDarkTopEdge(): boolean {
+  return useDarkScreenCount() > 0;
+}
+
+/** Marks its screen as having a dark top edge, and makes the status bar text light while that screen is focused. */
 export function LightStatusBar(): ReactElement | null {
   const isFocused = useIsFocused();
-  const { top } = useSafeAreaInsets();
-  return isFocused && top > 0 ? <StatusBar style="light" /> : null;
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    useDarkScreenCount.setState((count) => count + 1);
+    return () => useDarkScreenCount.setState((count) => count - 1);
+  }, [isFocused]);
+
+  return isFocused ? <StatusBar style="light" /> : null;
 }
