@@ -1,0 +1,128 @@
+from datetime import timedelta
+
+import pytest
+
+from joulebook.alerts.tasks import deliver_alerts
+from joulebook.mail import MailError
+from tests.factories import START_TIME, create_alert, create_client
+
+QUIET_END = START_TIME + timedelta(hours=8)
+
+
+def get_pending_ids(client):
+    return [alert["id"] for alert in client.get("/alerts/pending").json["items"]]
+
+
+def get_delivery_state(client):
+    return client.get("/alerts").json["items"][0]["deliveryState"]
+
+
+@pytest.fixture
+def deliver_after(clock):
+    def deliver_after(**duration):
+        clock.advance_time(**duration)
+        deliver_alerts()
+
+    return deliver_after
+
+
+@pytest.fixture
+def sent_alert(car, client):
+    alert = create_alert(car)
+    deliver_alerts()
+    return alert
+
+
+def test_alert_is_sent_once(sent_alert, push_sender):
+    deliver_alerts()
+
+    assert [alert.id for alert in push_sender.sent_alerts] == [sent_alert.id]
+
+
+def test_deferred_alert_is_scheduled_once_and_not_sent(car, push_sender, deliver_after):
+    create_alert(car, deferred_until=QUIET_END)
+
+    deliver_after(hours=1)
+    deliver_after(hours=1)
+
+    assert (len(push_sender.scheduled_alerts), push_sender.sent_alerts) == (1, [])
+
+
+def test_deferred_alert_is_sent_when_quiet_hours_end(car, push_sender, deliver_after):
+    create_alert(car, deferred_until=QUIET_END)
+
+    deliver_after(hours=8)
+
+    assert [alert.delivered_at for alert in push_sender.sent_alerts] == [QUIET_END]
+
+
+def test_alert_stays_pending_for_each_device_until_it_acknowledges(user, client, sent_alert):
+    second_device = create_client(user)
+
+    client.put(f"/alerts/{sent_alert.id}/acknowledgement")
+
+    assert (get_pending_ids(client), get_pending_ids(second_device)) == ([], [str(sent_alert.id)])
+
+
+@pytest.mark.usefixtures("sent_alert")
+def test_newly_signed_in_device_gets_no_earlier_alerts(user, clock):
+    clock.advance_time(minutes=1)
+
+    assert get_pending_ids(create_client(user)) == []
+
+
+@pytest.mark.usefixtures("sent_alert")
+def test_unacknowledged_security_alert_is_emailed_once_after_two_minutes(client, mailer, deliver_after):
+    deliver_after(seconds=119)
+    early_email_count = len(mailer.emails)
+    deliver_after(seconds=1)
+    deliver_after(minutes=5)
+
+    assert (early_email_count, len(mailer.emails), get_delivery_state(client)) == (0, 1, "emailed")
+
+
+def test_acknowledged_alert_is_not_emailed(client, sent_alert, mailer, deliver_after):
+    client.put(f"/alerts/{sent_alert.id}/acknowledgement")
+
+    deliver_after(minutes=2)
+
+    assert (mailer.emails, get_delivery_state(client)) == ([], "acknowledged")
+
+
+def test_scheduling_on_a_device_cancels_the_email(client, car, mailer, deliver_after):
+    alert = create_alert(car, deferred_until=QUIET_END)
+    client.put(f"/alerts/{alert.id}/acknowledgement")
+
+    deliver_after(hours=8)
+    deliver_after(minutes=2)
+
+    assert mailer.emails == []
+
+
+def test_battery_alert_is_not_emailed(car, mailer, deliver_after):
+    create_alert(car, type="low_battery")
+    deliver_alerts()
+
+    deliver_after(minutes=2)
+
+    assert mailer.emails == []
+
+
+@pytest.mark.usefixtures("sent_alert")
+def test_email_switch_turns_emails_off(client, mailer, deliver_after):
+    client.put("/alerts/rules", json=client.get("/alerts/rules").json | {"isEmailEnabled": False})
+
+    deliver_after(minutes=2)
+
+    assert mailer.emails == []
+
+
+@pytest.mark.usefixtures("sent_alert")
+def test_email_is_retried_after_an_smtp_failure(mailer, deliver_after):
+    mailer.error = MailError("SMTP delivery failed with TimeoutError")
+    deliver_after(minutes=2)
+    mailer.error = None
+
+    deliver_after(minutes=1)
+
+    assert len(mailer.emails) == 1
