@@ -15,6 +15,8 @@ from joulebook.alerts import models  # noqa: F401
 from joulebook.api.errors import ErrorResponse, build_validation_response, register_error_handlers
 from joulebook.api.rate_limits import limiter
 from joulebook.auth import routes as auth_routes
+from joulebook.billing import routes as billing_routes
+from joulebook.billing.commands import subscription_commands
 from joulebook.cars import routes as car_routes
 from joulebook.clock import SystemClock
 from joulebook.database import build_engine_url, db
@@ -25,6 +27,7 @@ from joulebook.services import Services
 from joulebook.settings import Settings
 from joulebook.tesla import routes as tesla_routes
 from joulebook.tesla.commands import tesla_commands
+from joulebook.usage import routes as usage_routes
 
 MAX_BODY_BYTES = 64 * 1024
 CONNECTION_TIMEOUT_SECONDS = 5
@@ -34,6 +37,8 @@ BLUEPRINTS = [
     auth_routes.sign_in_blueprint,
     auth_routes.sign_out_blueprint,
     account_routes.blueprint,
+    billing_routes.blueprint,
+    usage_routes.blueprint,
     car_routes.blueprint,
     tesla_routes.linking_blueprint,
     tesla_routes.links_blueprint,
@@ -99,6 +104,7 @@ def create_app(services: Services | None = None) -> JoulebookApp:
     limiter.init_app(app)
     init_celery(app, settings)
     init_live_updates(app, settings)
+    app.cli.add_command(subscription_commands)
     app.cli.add_command(tesla_commands)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

@@ -6,12 +6,14 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 
+from joulebook.accounts.tasks import erase_deleted_records
 from joulebook.auth.tasks import purge_expired_credentials
 from joulebook.settings import Settings
 from joulebook.tesla.tasks import dispatch_tesla_upkeep
 
 PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
     (purge_expired_credentials, timedelta(hours=1)),
+    (erase_deleted_records, timedelta(seconds=30)),
     (dispatch_tesla_upkeep, timedelta(seconds=5)),
 ]
 

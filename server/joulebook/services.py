@@ -7,6 +7,7 @@ from typing import cast
 from flask import current_app
 from redis import Redis
 
+from joulebook.billing.verifier import PurchaseVerifier
 from joulebook.clock import Clock
 from joulebook.mail import Mailer
 from joulebook.settings import Settings
@@ -18,6 +19,7 @@ class Services:
     clock: Clock
     redis: Redis
     mailer: Mailer
+    purchase_verifier: PurchaseVerifier | None = None
 
 
 def get_services() -> Services:

@@ -1,3 +1,4 @@
+from joulebook.accounts.deletion import delete_user_account
 from joulebook.accounts.schemas import Account, AccountUpdate
 from joulebook.accounts.service import apply_account_update, build_account
 from joulebook.api.blueprints import create_signed_in_blueprint
@@ -18,3 +19,9 @@ def update_account(body: AccountUpdate) -> Account:
     user = get_current_user()
     apply_account_update(user, body)
     return build_account(user)
+
+
+@blueprint.delete("/account", responses={204: None})
+def delete_account() -> None:
+    """Delete the account: end all sign-ins, unlink the cars and erase every record."""
+    delete_user_account(get_current_user())
