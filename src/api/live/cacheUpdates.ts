@@ -7,6 +7,10 @@ import type { LiveConnection } from './connection';
 export function subscribeCacheToLiveEvents(live: LiveConnection, queryClient: QueryClient): () => void {
   const unsubscribers = [
     live.subscribe('connect', () => void queryClient.invalidateQueries()),
+    // The request's result tells an outage (offline banner) from a revoked session (sign-in).
+    live.subscribe('connect_error', () => {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.cars }, { cancelRefetch: false });
+    }),
     live.subscribe('snapshot', ({ carId, snapshot }) => {
       const queryKey = queryKeys.snapshot(carId);
       // A response still in flight may be older than this event.

@@ -3,6 +3,7 @@ import { io } from 'socket.io-client';
 export interface LiveEvents {
   /** Also after each reconnection. Events sent while disconnected are not replayed. */
   connect: void;
+  connect_error: Error;
   snapshot: { carId: string; snapshot: unknown };
   logbook: { carId: string; changed: ('trips' | 'charges' | 'capacity')[] };
   alert: unknown;
@@ -25,9 +26,24 @@ export function createSocketConnection(baseUrl: string, getToken: () => Promise<
     auth: (sendCredentials) => void getToken().then((token) => sendCredentials({ token })),
   });
 
+  // Socket.IO reconnects after a network failure, but not after the server refused or closed the connection.
+  let retryTimer: ReturnType<typeof setInterval> | undefined;
+  function connectIfInactive(): void {
+    if (!socket.active) {
+      socket.connect();
+    }
+  }
+
   return {
-    connect: () => void socket.connect(),
-    disconnect: () => void socket.disconnect(),
+    connect() {
+      connectIfInactive();
+      retryTimer ??= setInterval(connectIfInactive, MAX_RECONNECTION_DELAY_MS);
+    },
+    disconnect() {
+      clearInterval(retryTimer);
+      retryTimer = undefined;
+      socket.disconnect();
+    },
     subscribe(name, listener) {
       socket.on<string>(name, listener);
       return () => void socket.off<string>(name, listener);
