@@ -1,7 +1,30 @@
-"""The time series of trips and charge sessions, as their readers see them."""
+"""The time series of trips and charge sessions: their integer rows, and the objects that readers get."""
 
+import zlib
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
+from itertools import accumulate, pairwise
+from operator import sub
+from typing import Literal, NamedTuple
+
+import msgspec
+
+from joulebook.logbook.geo import Position
+from joulebook.logbook.signals import UnixTime
+
+SeriesRow = tuple[int, ...]
+EnergySource = Literal["ac_counter", "dc_counter", "power_integral"]
+
+TIME_SCALE = 1000
+COORDINATE_SCALE = 100_000
+SPEED_SCALE = 10
+SOC_SCALE = 100
+POWER_SCALE = 100
+ENERGY_SCALE = 1000
+UNKNOWN = -1
+ENERGY_COLUMNS: dict[EnergySource, int] = {"ac_counter": 3, "dc_counter": 4, "power_integral": 5}
+IS_FLOWING_COLUMN = 6
 
 
 @dataclass(frozen=True, slots=True)
@@ -24,10 +47,124 @@ class ChargeSample:
     """True when data is missing between the previous sample and this one."""
 
 
-@dataclass(frozen=True, slots=True)
-class EnergyInterval:
+class EnergyInterval(NamedTuple):
     """Billed energy, spread evenly from start_at to end_at. The two can be equal."""
 
     start_at: datetime
     end_at: datetime
     energy_kwh: float
+
+
+def build_point_row(
+    at: UnixTime, position: Position, speed_kmh: float | None, soc_pct: float | None, is_after_gap: bool
+) -> SeriesRow:
+    return (
+        round(at * TIME_SCALE),
+        round(position.lat * COORDINATE_SCALE),
+        round(position.lon * COORDINATE_SCALE),
+        _quantize(speed_kmh, SPEED_SCALE),
+        _quantize(soc_pct, SOC_SCALE),
+        int(is_after_gap),
+    )
+
+
+def parse_points(rows: Sequence[SeriesRow]) -> list[TripPoint]:
+    return [
+        TripPoint(
+            _parse_time(at),
+            lat / COORDINATE_SCALE,
+            lon / COORDINATE_SCALE,
+            _dequantize(speed, SPEED_SCALE),
+            _dequantize(soc, SOC_SCALE),
+            bool(is_after_gap),
+        )
+        for at, lat, lon, speed, soc, is_after_gap in rows
+    ]
+
+
+def build_sample_row(
+    at: UnixTime,
+    power_kw: float | None,
+    soc_pct: float | None,
+    energies_kwh: tuple[float, float, float],
+    is_flowing: bool,
+    is_after_gap: bool,
+) -> SeriesRow:
+    """energies_kwh are the session's totals so far, in the order of ENERGY_COLUMNS."""
+    energies = [round(energy_kwh * ENERGY_SCALE) for energy_kwh in energies_kwh]
+    power, soc = _quantize(power_kw, POWER_SCALE), _quantize(soc_pct, SOC_SCALE)
+    return (round(at * TIME_SCALE), power, soc, *energies, int(is_flowing), int(is_after_gap))
+
+
+def parse_samples(rows: Sequence[SeriesRow]) -> list[ChargeSample]:
+    """Of several rows with one time, the last has the final values."""
+    gap_times = {row[0] for row in rows if row[-1]}
+    return [
+        ChargeSample(_parse_time(at), _dequantize(power, POWER_SCALE), _dequantize(soc, SOC_SCALE), at in gap_times)
+        for at, power, soc, *_ in {row[0]: row for row in rows}.values()
+    ]
+
+
+def parse_energy_intervals(rows: Sequence[SeriesRow], source: EnergySource) -> list[EnergyInterval]:
+    """Spread each increase of source evenly over the time in which power flowed since the previous increase."""
+    column = ENERGY_COLUMNS[source]
+    intervals: list[EnergyInterval] = []
+    flow_spans: list[tuple[int, int]] = []
+    spread_energy = 0
+    for previous_row, row in zip([*rows[:1], *rows], rows, strict=False):
+        if previous_row[IS_FLOWING_COLUMN] and row[0] > previous_row[0]:
+            is_contiguous = bool(flow_spans) and flow_spans[-1][1] == previous_row[0]
+            flow_spans.append((flow_spans.pop()[0] if is_contiguous else previous_row[0], row[0]))
+        if row[column] > spread_energy:
+            energy_kwh = (row[column] - spread_energy) / ENERGY_SCALE
+            if flow_spans or not intervals:
+                intervals += _spread_energy(energy_kwh, flow_spans or [(row[0], row[0])])
+            else:
+                intervals[-1] = intervals[-1]._replace(energy_kwh=intervals[-1].energy_kwh + energy_kwh)
+            flow_spans, spread_energy = [], row[column]
+    return intervals
+
+
+def _spread_energy(energy_kwh: float, spans: list[tuple[int, int]]) -> list[EnergyInterval]:
+    duration = sum(end - start for start, end in spans)
+    return [
+        EnergyInterval(_parse_time(start), _parse_time(end), energy_kwh * ((end - start) / duration if duration else 1))
+        for start, end in spans
+    ]
+
+
+def downsample_rows(rows: Sequence[SeriesRow], max_count: int) -> Sequence[SeriesRow]:
+    """Return at most max_count evenly spaced rows. Both ends of the series are kept, and of gaps while room lasts."""
+    if len(rows) <= max_count:
+        return rows
+    gap_indexes = [index for index, row in enumerate(rows) if row[-1] and index > 0]
+    gap_ends = {end for index in gap_indexes[: max_count // 4] for end in (index - 1, index)}
+    step_count = max_count - len(gap_ends) - 1
+    indexes = sorted(gap_ends | {round(step * (len(rows) - 1) / step_count) for step in range(step_count + 1)})
+    return [rows[0]] + [
+        (*rows[index][:-1], max(row[-1] for row in rows[previous_index + 1 : index + 1]))
+        for previous_index, index in pairwise(indexes)
+    ]
+
+
+def compress_rows(rows: Sequence[SeriesRow]) -> bytes | None:
+    """Store each column as differences, which are small and repeat. Return None for no rows."""
+    columns = [list(map(sub, column, (0, *column))) for column in zip(*rows, strict=True)]
+    return zlib.compress(msgspec.msgpack.encode(columns)) if columns else None
+
+
+def decompress_rows(data: bytes | None) -> list[SeriesRow]:
+    columns = msgspec.msgpack.decode(zlib.decompress(data)) if data else []
+    return list(zip(*map(accumulate, columns), strict=True))
+
+
+def _quantize(value: float | None, scale: int) -> int:
+    return UNKNOWN if value is None else round(value * scale)
+
+
+def _dequantize(value: int, scale: int) -> float | None:
+    return None if value == UNKNOWN else value / scale
+
+
+def _parse_time(milliseconds: int) -> datetime:
+    return datetime.fromtimestamp(milliseconds / TIME_SCALE, UTC)

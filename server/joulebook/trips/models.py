@@ -1,7 +1,8 @@
 from datetime import datetime
 from decimal import Decimal
+from uuid import UUID
 
-from sqlalchemy import Index, Text
+from sqlalchemy import ForeignKey, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -47,3 +48,13 @@ class Trip(Base):
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
     note: Mapped[str] = mapped_column(default="", server_default="")
     is_deleted: Mapped[bool] = mapped_column(default=False, server_default="false")
+
+
+class TripPointChunk(Base):
+    """The points of an open trip that follow Trip.encoded_points. Appending a row costs the same in any hour."""
+
+    __tablename__ = "trip_point_chunks"
+
+    trip_id: Mapped[UUID] = mapped_column(ForeignKey(Trip.id, ondelete="CASCADE"), primary_key=True)
+    first_index: Mapped[int] = mapped_column(primary_key=True)
+    encoded_points: Mapped[bytes]

@@ -6,6 +6,7 @@ from joulebook.accounts.models import User
 from joulebook.api.pagination import fetch_page
 from joulebook.database import db
 from joulebook.trips.models import Trip
+from joulebook.trips.points import delete_trip_points
 from joulebook.trips.months import compute_trip_months
 from joulebook.trips.queries import build_trip_conditions, get_user_trip
 from joulebook.trips.responses import build_trip_detail, build_trip_summary
@@ -39,5 +40,5 @@ def delete_user_trip(user: User, trip_id: UUID) -> None:
     trip.tags, trip.note = [], ""
     trip.start_lat = trip.start_lon = trip.end_lat = trip.end_lon = None
     trip.start_label = trip.end_label = None
-    trip.encoded_outline = trip.encoded_points = None
+    delete_trip_points(trip)
     db.session.commit()

@@ -1,0 +1,31 @@
+"""Reads and deletes the stored route of a trip."""
+
+from sqlalchemy import delete, literal, select
+
+from joulebook.database import db
+from joulebook.logbook.series import TripPoint, decompress_rows, parse_points
+from joulebook.trips.models import Trip, TripPointChunk
+
+
+def load_trip_points(trip: Trip) -> list[TripPoint]:
+    if trip.end_at is not None:
+        return parse_points(decompress_rows(trip.encoded_points))
+    # One statement, because the processor moves points from the chunks into the trip's row.
+    chunks = db.session.execute(
+        select(Trip.encoded_points, literal(-1))
+        .where(Trip.id == trip.id)
+        .union_all(
+            select(TripPointChunk.encoded_points, TripPointChunk.first_index).where(TripPointChunk.trip_id == trip.id)
+        )
+    )
+    return parse_points([row for data, _ in sorted(chunks, key=lambda chunk: chunk[1]) for row in decompress_rows(data)])
+
+
+def load_trip_outline(trip: Trip) -> list[TripPoint]:
+    """Return the few points of a thumbnail. That of an open trip can lag behind its route."""
+    return parse_points(decompress_rows(trip.encoded_outline))
+
+
+def delete_trip_points(trip: Trip) -> None:
+    trip.encoded_outline = trip.encoded_points = None
+    db.session.execute(delete(TripPointChunk).where(TripPointChunk.trip_id == trip.id))
