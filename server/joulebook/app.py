@@ -18,6 +18,7 @@ from joulebook.auth import routes as auth_routes
 from joulebook.billing import routes as billing_routes
 from joulebook.billing.commands import subscription_commands
 from joulebook.cars import routes as car_routes
+from joulebook.cars import snapshot_routes
 from joulebook.clock import SystemClock
 from joulebook.database import build_engine_url, db
 from joulebook.live import init_live_updates
@@ -40,6 +41,7 @@ BLUEPRINTS = [
     billing_routes.blueprint,
     usage_routes.blueprint,
     car_routes.blueprint,
+    snapshot_routes.blueprint,
     tesla_routes.linking_blueprint,
     tesla_routes.links_blueprint,
     tesla_routes.partner_blueprint,

@@ -100,13 +100,11 @@ def _get_last_contact(state: LogbookState) -> Contact:
 
 def find_contact_before_drive(state: LogbookState, at: UnixTime) -> Contact:
     """Return the last contact, or the one before the silence if the car has just woken and sent no odometer yet."""
-    earlier_contact = state.contact_before_silence
+    contact = state.contact_before_silence
     is_waking = at - state.woke_at <= WAKE_REPORT_SECONDS and state.signal_times.get("odometer_km", 0) < state.woke_at
-    return earlier_contact if earlier_contact and is_waking and not _has_trip_since(state, earlier_contact) else _get_last_contact(state)
-
-
-def _has_trip_since(state: LogbookState, contact: Contact) -> bool:
-    return state.trip is not None and state.trip.start_at >= contact.at
+    if contact and is_waking and (state.trip is None or state.trip.start_at < contact.at):
+        return contact
+    return _get_last_contact(state)
 
 
 def get_place(state: LogbookState) -> Place:

@@ -104,7 +104,7 @@ def encode_state(state: LogbookState) -> bytes:
     """Leave out the series rows, which the caller stores with the trip or session in the same transaction."""
     trip, session = state.trip, state.session
     # A short trip has no row once it ends, but a late odometer reading can still make it long enough.
-    if trip and not trip.is_too_short:
+    if trip and (trip.points.first_index or not trip.is_too_short):
         trip = msgspec.structs.replace(trip, points=_skip_rows(trip.points))
     if session:
         session = msgspec.structs.replace(session, samples=_skip_rows(session.samples))

@@ -128,7 +128,9 @@ def _continues_unrecorded_session(session: SessionDraft, at: UnixTime, soc_pct: 
     return session.is_unrecorded and is_recent and soc_pct > (session.end_soc or 0)
 
 
-def _create_unrecorded_session(state: LogbookState, start: SocReading, end_at: UnixTime, end_soc: float) -> SessionDraft:
+def _create_unrecorded_session(
+    state: LogbookState, start: SocReading, end_at: UnixTime, end_soc: float
+) -> SessionDraft:
     has_moved = state.location_stale_at >= start.at
     return SessionDraft(
         status="completed",

@@ -29,4 +29,6 @@ def request_processing(user_id: UUID) -> None:
     """Have the alert conditions of user_id's cars evaluated again, after a change of the settings they depend on."""
     now = literal(get_now())
     empty_ranges = select(Car.id, now, now, literal(0)).join(CarLogbook).where(Car.user_id == user_id)
-    db.session.execute(insert(PendingRange).from_select(["car_id", "first_at", "last_at", "record_count"], empty_ranges))
+    db.session.execute(
+        insert(PendingRange).from_select(["car_id", "first_at", "last_at", "record_count"], empty_ranges)
+    )

@@ -18,7 +18,9 @@ def load_trip_points(trip: Trip) -> list[TripPoint]:
             select(TripPointChunk.encoded_points, TripPointChunk.first_index).where(TripPointChunk.trip_id == trip.id)
         )
     )
-    return parse_points([row for data, _ in sorted(chunks, key=lambda chunk: chunk[1]) for row in decompress_rows(data)])
+    return parse_points(
+        [row for data, _ in sorted(chunks, key=lambda chunk: chunk[1]) for row in decompress_rows(data)]
+    )
 
 
 def load_trip_outline(trip: Trip) -> list[TripPoint]:

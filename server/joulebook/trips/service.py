@@ -6,8 +6,8 @@ from joulebook.accounts.models import User
 from joulebook.api.pagination import fetch_page
 from joulebook.database import db
 from joulebook.trips.models import Trip
-from joulebook.trips.points import delete_trip_points
 from joulebook.trips.months import compute_trip_months
+from joulebook.trips.points import delete_trip_points
 from joulebook.trips.queries import build_trip_conditions, get_user_trip
 from joulebook.trips.responses import build_trip_detail, build_trip_summary
 from joulebook.trips.schemas import TripDetail, TripPage, TripPageQuery, TripUpdate

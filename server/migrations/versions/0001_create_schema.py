@@ -182,6 +182,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_car_links_account_id"), "car_links", ["account_id"], unique=False)
     op.create_table(
+        "car_logbooks",
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("encoded_state", sa.LargeBinary(), nullable=True),
+        sa.Column("encoded_alert_history", sa.LargeBinary(), nullable=True),
+        sa.Column("town", sa.Text(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("purged_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("trips_hidden_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_car_logbooks_car_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("car_id", name=op.f("pk_car_logbooks")),
+    )
+    op.create_index(op.f("ix_car_logbooks_due_at"), "car_logbooks", ["due_at"], unique=False)
+    op.create_table(
         "charge_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("car_id", sa.Uuid(), nullable=False),
@@ -223,6 +238,38 @@ def upgrade() -> None:
         op.f("ix_charge_sessions_car_id_start_at_id"), "charge_sessions", ["car_id", "start_at", "id"], unique=False
     )
     op.create_table(
+        "logbook_checkpoints",
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("encoded_state", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["car_id"], ["cars.id"], name=op.f("fk_logbook_checkpoints_car_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("car_id", "at", name=op.f("pk_logbook_checkpoints")),
+    )
+    op.create_index(op.f("ix_logbook_checkpoints_at"), "logbook_checkpoints", ["at"], unique=False)
+    op.create_table(
+        "telemetry_pending_ranges",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("first_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["car_id"], ["cars.id"], name=op.f("fk_telemetry_pending_ranges_car_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_telemetry_pending_ranges")),
+    )
+    op.create_index(op.f("ix_telemetry_pending_ranges_car_id"), "telemetry_pending_ranges", ["car_id"], unique=False)
+    op.create_table(
+        "telemetry_records",
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_telemetry_records_car_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("car_id", "created_at", name=op.f("pk_telemetry_records")),
+    )
+    op.create_table(
         "trips",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("car_id", sa.Uuid(), nullable=False),
@@ -256,13 +303,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
     op.create_index(op.f("ix_trips_car_id_start_at_id"), "trips", ["car_id", "start_at", "id"], unique=False)
+    op.create_table(
+        "trip_point_chunks",
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("first_index", sa.Integer(), nullable=False),
+        sa.Column("encoded_points", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_trip_point_chunks_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trip_id", "first_index", name=op.f("pk_trip_point_chunks")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("trip_point_chunks")
     op.drop_index(op.f("ix_trips_car_id_start_at_id"), table_name="trips")
     op.drop_table("trips")
+    op.drop_table("telemetry_records")
+    op.drop_index(op.f("ix_telemetry_pending_ranges_car_id"), table_name="telemetry_pending_ranges")
+    op.drop_table("telemetry_pending_ranges")
+    op.drop_index(op.f("ix_logbook_checkpoints_at"), table_name="logbook_checkpoints")
+    op.drop_table("logbook_checkpoints")
     op.drop_index(op.f("ix_charge_sessions_car_id_start_at_id"), table_name="charge_sessions")
     op.drop_table("charge_sessions")
+    op.drop_index(op.f("ix_car_logbooks_due_at"), table_name="car_logbooks")
+    op.drop_table("car_logbooks")
     op.drop_index(op.f("ix_car_links_account_id"), table_name="car_links")
     op.drop_table("car_links")
     op.drop_index(
