@@ -1,6 +1,8 @@
 import axios, { type AxiosAdapter, type AxiosError, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay, retryAfter } from 'axios-retry';
 
+import type { RemoteContent } from '@/platform/files';
+
 import { type ApiError, toApiError } from '../errors';
 import type { ApiPath, HttpMethod, RequestInput, ResponseBody } from './operations';
 
@@ -21,6 +23,9 @@ export type HttpClient = {
     path: Path,
     ...input: RequestArguments<RequestInput<Method, Path>>
   ) => Promise<ResponseBody<Method, Path>>;
+} & {
+  /** Describes a GET request without sending it, for a download that the file system streams to disk. */
+  buildDownload<Path extends ApiPath<'get'>>(path: Path, input: RequestInput<'get', Path>): Promise<RemoteContent>;
 };
 
 export interface HttpClientOptions {
@@ -67,9 +72,14 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     retryDelay: (retryCount, error) => exponentialDelay(retryCount, error, retryDelayFactorMs),
   });
 
+  async function getHeaders(): Promise<Record<string, string>> {
+    const token = await options.getToken();
+    return token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
   function createSender(method: HttpMethod) {
     return async (template: string, { path, query, body, ...requestOptions }: UntypedInput = {}) => {
-      const token = await options.getToken();
+      const headers = await getHeaders();
       try {
         const response = await instance.request({
           ...requestOptions,
@@ -77,7 +87,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
           url: buildUrl(template, path),
           params: query,
           data: body,
-          headers: token ? { Authorization: `Bearer ${token}` } : {},
+          headers,
         });
         options.onSuccess();
         return response.data;
@@ -98,5 +108,9 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     put: createSender('put'),
     patch: createSender('patch'),
     delete: createSender('delete'),
+    buildDownload: async (template: string, { path, query }: UntypedInput) => ({
+      url: instance.getUri({ url: buildUrl(template, path), params: query }),
+      headers: await getHeaders(),
+    }),
   } as HttpClient;
 }
