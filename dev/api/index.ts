@@ -1,6 +1,7 @@
 import { addAccountRoutes } from './fixtures/account';
 import { addAuthRoutes } from './fixtures/auth';
 import { addCarRoutes } from './fixtures/cars';
+import { addSubscriptionRoutes } from './fixtures/subscription';
 import { MemoryApi } from './memoryApi';
 
 export { HttpFailure, type MemoryApi } from './memoryApi';
@@ -11,5 +12,6 @@ export function createMemoryApi(): MemoryApi {
   addAccountRoutes(api);
   addAuthRoutes(api);
   addCarRoutes(api);
+  addSubscriptionRoutes(api);
   return api;
 }

@@ -2,11 +2,13 @@ import { type AccountApi, createAccountApi } from './account/api';
 import { type AuthApi, createAuthApi } from './auth/api';
 import { type CarsApi, createCarsApi } from './cars/api';
 import type { HttpClient } from './http/client';
+import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
 
 export interface LogbookApi {
   account: AccountApi;
   auth: AuthApi;
   cars: CarsApi;
+  subscription: SubscriptionApi;
 }
 
 export function createLogbookApi(http: HttpClient): LogbookApi {
@@ -14,5 +16,6 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
     account: createAccountApi(http),
     auth: createAuthApi(http),
     cars: createCarsApi(http),
+    subscription: createSubscriptionApi(http),
   };
 }

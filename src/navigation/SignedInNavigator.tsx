@@ -1,8 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ComponentType, ReactElement } from 'react';
 
-import { useAccount } from '@/api/account/hooks';
+import { getAccountQueryOptions } from '@/api/account/hooks';
 import { useCars } from '@/api/cars/hooks';
+import { useEntitlement } from '@/api/subscription/hooks';
 import { AccountLoadingScreen } from '@/screens/onboarding/AccountLoadingScreen';
+import { useServices } from '@/services';
 
 import { gates } from './gates';
 import { type DetailScreen, detailScreens } from './screens';
@@ -15,19 +18,21 @@ type DetailName = keyof DetailParamList;
 const detailEntries = Object.entries(detailScreens) as [DetailName, DetailScreen<DetailName>][];
 
 export function SignedInNavigator(): ReactElement {
-  const account = useAccount();
+  // Unlike useAccount, this observer refetches the offline copy's account at launch.
+  const account = useQuery(getAccountQueryOptions(useServices().api));
   const cars = useCars();
+  const entitlement = useEntitlement();
 
-  if (!account.data || !cars.data) {
+  if (!account.data || !cars.data || !entitlement.data) {
     return (
       <AccountLoadingScreen
-        error={account.error ?? cars.error}
-        onRetry={() => void Promise.all([account.refetch(), cars.refetch()])}
+        error={account.error ?? cars.error ?? entitlement.error}
+        onRetry={() => [account, cars, entitlement].forEach((query) => void query.refetch())}
       />
     );
   }
 
-  const gate = gates.find(({ isRequired }) => isRequired(account.data, cars.data));
+  const gate = gates.find(({ isRequired }) => isRequired(account.data, cars.data, entitlement.data));
   return (
     <Stack.Navigator screenOptions={stackScreenOptions}>
       {/* A new navigationKey closes the screens that were open above the previous gate or the tabs. */}

@@ -2,12 +2,13 @@ import type { ComponentType } from 'react';
 
 import type { Account } from '@/api/account/api';
 import type { Car } from '@/api/cars/api';
+import type { Entitlement } from '@/api/subscription/api';
 
 /** A screen that replaces the tabs for as long as `isRequired` holds. */
 export interface Gate {
   name: string;
   component: ComponentType;
-  isRequired(account: Account, cars: Car[]): boolean;
+  isRequired(account: Account, cars: Car[], entitlement: Entitlement): boolean;
 }
 
 /** In the order of onboarding: the first required gate is shown. */
