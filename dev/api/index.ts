@@ -2,6 +2,7 @@ import { addAccountRoutes } from './fixtures/account';
 import { addAuthRoutes } from './fixtures/auth';
 import { addCarRoutes } from './fixtures/cars';
 import { addSubscriptionRoutes } from './fixtures/subscription';
+import { addSnapshotRoutes } from './fixtures/snapshots';
 import { MemoryApi } from './memoryApi';
 
 export { HttpFailure, type MemoryApi } from './memoryApi';
@@ -13,5 +14,6 @@ export function createMemoryApi(): MemoryApi {
   addAuthRoutes(api);
   addCarRoutes(api);
   addSubscriptionRoutes(api);
+  addSnapshotRoutes(api);
   return api;
 }

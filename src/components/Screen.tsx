@@ -81,7 +81,7 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.grow}
-            refreshControl={refreshProps && <RefreshControl {...refreshProps} style={styles.refreshControl} />}
+            refreshControl={onRefresh && <RefreshControl {...refreshProps} style={styles.refreshControl} />}
             testID="screen-scroll-view"
           >
             {hero != null && <View style={[styles.overscroll, { backgroundColor: heroTopColor }]} />}
@@ -123,12 +123,12 @@ interface PullToRefreshProps {
 }
 
 /** Props for a RefreshControl that spins for the user's pull only, and not for background refetches. */
-export function usePullToRefresh(refresh: (() => Promise<unknown>) | undefined): PullToRefreshProps | undefined {
+export function usePullToRefresh(refresh: (() => Promise<unknown>) | undefined): PullToRefreshProps {
   const { colors } = useTheme();
   const [refreshing, setRefreshing] = useState(false);
-  if (!refresh) return undefined;
 
   const onRefresh = (): void => {
+    if (!refresh) return;
     setRefreshing(true);
     void refresh().finally(() => setRefreshing(false));
   };

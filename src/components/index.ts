@@ -12,7 +12,6 @@ export * from './ConsentOffNotice';
 export * from './DateTimeField';
 export * from './EmptyState';
 export * from './ErrorState';
-export * from './ExpiredLinkBanner';
 export * from './FieldMessage';
 export * from './FreshnessLabel';
 export * from './HeroSurface';

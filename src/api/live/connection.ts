@@ -1,10 +1,12 @@
 import { io } from 'socket.io-client';
 
+import type { Snapshot } from '../cars/api';
+
 export interface LiveEvents {
   /** Also after each reconnection. Events sent while disconnected are not replayed. */
   connect: void;
   connect_error: Error;
-  snapshot: { carId: string; snapshot: unknown };
+  snapshot: { carId: string; snapshot: Snapshot };
   logbook: { carId: string; changed: ('trips' | 'charges' | 'capacity')[] };
   alert: unknown;
 }
