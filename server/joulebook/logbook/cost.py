@@ -3,11 +3,13 @@
 from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from decimal import Decimal
 
 from joulebook.logbook.money import Money, convert_energy_to_decimal, round_amount, round_preserving_total
+from joulebook.logbook.series import EnergyInterval
 from joulebook.logbook.tariff import TariffPeriod, TariffSchedule, split_by_tariff_period
+
+AVERAGE_PRICE_DECIMAL_PLACES = 4
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,14 +32,14 @@ def calculate_flat_cost(energy_kwh: float, price_per_kwh: Decimal, currency: str
 
 
 def calculate_tariff_cost(
-    schedule: TariffSchedule, intervals: Sequence[tuple[datetime, datetime, float]]
+    schedule: TariffSchedule, intervals: Sequence[EnergyInterval]
 ) -> SessionCost:
-    """Price (start_at, end_at, energy_kwh) intervals, each with its energy spread evenly over its duration."""
+    """Return one line for each tariff period in which energy flowed."""
     if not intervals:
         return SessionCost(Money(Decimal(0), schedule.currency))
 
-    first_start_at = min(start_at for start_at, _, _ in intervals)
-    last_end_at = max(end_at for _, end_at, _ in intervals)
+    first_start_at = min(interval.start_at for interval in intervals)
+    last_end_at = max(interval.end_at for interval in intervals)
     periods = split_by_tariff_period(schedule, first_start_at, last_end_at)
     energies_kwh = _distribute_energy(intervals, periods)
     used_periods = [(period, energy) for period, energy in zip(periods, energies_kwh, strict=True) if energy > 0]
@@ -50,12 +52,22 @@ def calculate_tariff_cost(
     return SessionCost(Money(sum(amounts, Decimal(0)), schedule.currency), lines)
 
 
+def calculate_average_price(cost: SessionCost, energy_kwh: float | None) -> Decimal | None:
+    """Return the exact price when all lines share one, since the rounded total would distort it."""
+    prices = {line.period.price_per_kwh for line in cost.lines}
+    if len(prices) == 1:
+        return prices.pop()
+    decimal_energy_kwh = convert_energy_to_decimal(energy_kwh or 0)
+    return round(cost.total.amount / decimal_energy_kwh, AVERAGE_PRICE_DECIMAL_PLACES) if decimal_energy_kwh else None
+
+
 def _distribute_energy(
-    intervals: Sequence[tuple[datetime, datetime, float]], periods: Sequence[TariffPeriod]
+    intervals: Sequence[EnergyInterval], periods: Sequence[TariffPeriod]
 ) -> list[float]:
     period_starts = [period.start_at for period in periods]
     energies_kwh = [0.0] * len(periods)
-    for start_at, end_at, energy_kwh in intervals:
+    for interval in intervals:
+        start_at, end_at, energy_kwh = interval.start_at, interval.end_at, interval.energy_kwh
         first_index = bisect_right(period_starts, start_at) - 1
         if end_at <= periods[first_index].end_at:
             energies_kwh[first_index] += energy_kwh

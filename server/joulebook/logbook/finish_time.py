@@ -13,7 +13,7 @@ POWER_WINDOW = timedelta(minutes=10)
 MAX_TIME_TO_FINISH = timedelta(days=14)
 
 # An approximation of the highest DC power that a pack accepts, in kW per kWh of capacity, at SOC 0, 10, ... 100.
-DC_TAPER_C_RATES = (3.0, 3.0, 2.8, 2.3, 1.85, 1.45, 1.15, 0.9, 0.65, 0.45, 0.15)
+DC_TAPER_C_RATES = (3.0, 3.0, 2.8, 2.3, 1.85, 1.45, 1.15, 0.9, 0.65, 0.4, 0.12)
 DC_TAPER_STEP_PCT = 10
 
 

@@ -36,3 +36,7 @@ def test_only_latest_currency_counts():
 
 def test_negative_energy_costs_nothing():
     assert calculate_trip_cost(-2, START_AT, [build_charge(1, 10, "3")]) == Money(Decimal(0), "EUR")
+
+
+def test_unrecorded_trip_with_soc_rise_has_unknown_energy():
+    assert calculate_trip_energy(50, 60, 75, is_unrecorded=True) is None

@@ -1,0 +1,44 @@
+"""The figures that depend on tariffs, the home location or battery capacity."""
+
+from collections.abc import Mapping
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload, undefer
+
+from joulebook.cars.models import Car
+from joulebook.charges.models import ChargeSession
+from joulebook.database import db
+from joulebook.recompute.estimates import update_capacity_estimates
+from joulebook.recompute.scope import RecomputeScope
+from joulebook.recompute.sessions import update_session_figures
+from joulebook.recompute.trips import update_trip_figures
+
+
+def update_derived_figures(changed_since: Mapping[UUID, datetime], until: datetime | None = None) -> None:
+    """Update each car's trips and sessions that start at or after its changed_since, and before until.
+
+    A figure depends only on rows that start earlier, so the result is the same in any batching.
+    The caller holds the cars' locks and commits.
+    """
+    if not changed_since:
+        return
+    cars = db.session.scalars(
+        select(Car)
+        .where(Car.id.in_(changed_since))
+        .options(joinedload(Car.user))
+        .execution_options(populate_existing=True)
+    )
+    scope = RecomputeScope({car.id: car for car in cars}, changed_since, until)
+    sessions = db.session.scalars(
+        select(ChargeSession)
+        .where(scope.build_condition(ChargeSession))
+        .order_by(ChargeSession.start_at)
+        .options(undefer(ChargeSession.encoded_curves))
+        .execution_options(populate_existing=True)
+    ).all()
+
+    capacities = update_capacity_estimates(scope, sessions)
+    update_session_figures(scope, sessions, capacities)
+    update_trip_figures(scope, capacities)

@@ -1,0 +1,48 @@
+"""Selects the tariff schedule that prices a session."""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import or_, select
+
+from joulebook.cars.models import Car
+from joulebook.charges.models import ChargeSession
+from joulebook.database import db
+from joulebook.logbook.tariff import TariffSchedule
+from joulebook.tariffs.models import Tariff
+from joulebook.tariffs.schemas import TariffSeason
+
+
+def load_session_schedules(sessions: Sequence[ChargeSession], cars: Mapping[UUID, Car]) -> dict[UUID, TariffSchedule]:
+    """Return schedules by session id, without the sessions that no tariff prices."""
+    users = {car.user_id: car.user for car in cars.values()}
+    tariffs = db.session.scalars(
+        select(Tariff)
+        .where(
+            Tariff.user_id.in_({cars[session.car_id].user_id for session in sessions}),
+            or_(Tariff.is_current, Tariff.id.in_({session.locked_tariff_id for session in sessions})),
+        )
+        .execution_options(populate_existing=True)
+    ).all()
+    schedules = {tariff.id: _build_schedule(tariff, users[tariff.user_id].timezone) for tariff in tariffs}
+    current_tariff_ids: dict[tuple[UUID, str], UUID] = {
+        (tariff.user_id, tariff.kind): tariff.id for tariff in tariffs if tariff.is_current
+    }
+
+    session_schedules = {}
+    for session in sessions:
+        current_tariff_id = current_tariff_ids.get((cars[session.car_id].user_id, session.location_type))
+        tariff_id = session.locked_tariff_id or current_tariff_id
+        if tariff_id and not session.is_unrecorded and session.override_currency is None:
+            session_schedules[session.id] = schedules[tariff_id]
+    return session_schedules
+
+
+def load_session_schedule(session: ChargeSession, car: Car) -> TariffSchedule | None:
+    return load_session_schedules([session], {car.id: car}).get(session.id)
+
+
+def _build_schedule(tariff: Tariff, user_timezone: str) -> TariffSchedule:
+    seasons = tuple(TariffSeason.model_validate(season).to_season() for season in tariff.seasons)
+    return TariffSchedule(tariff.currency, seasons, ZoneInfo(tariff.locked_timezone or user_timezone))
