@@ -1,5 +1,6 @@
 """Base classes and field types of request and response bodies."""
 
+import re
 from datetime import UTC, date, datetime, time
 from decimal import Decimal
 from typing import Annotated
@@ -16,6 +17,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+MONTH_PATTERN = r"^2[0-9]{3}-(0[1-9]|1[0-2])$"
 TIME_OF_DAY_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
 
 
@@ -56,8 +58,23 @@ def parse_time_of_day(value: object) -> object:
     return datetime.strptime(value, "%H:%M").time() if isinstance(value, str) else value  # noqa: DTZ007
 
 
+def parse_month(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    if not re.fullmatch(MONTH_PATTERN, value):
+        raise ValueError(f"month must be YYYY-MM, got {value!r}")
+    return date.fromisoformat(f"{value}-01")
+
+
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 LocalDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2200, 1, 1))]
+# The month's first day in Python, YYYY-MM in JSON.
+LocalMonth = Annotated[
+    date,
+    BeforeValidator(parse_month),
+    PlainSerializer(lambda value: f"{value:%Y-%m}", when_used="json"),
+    WithJsonSchema({"type": "string", "pattern": MONTH_PATTERN}),
+]
 TimeOfDay = Annotated[
     time,
     Field(strict=True),

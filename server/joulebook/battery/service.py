@@ -17,9 +17,9 @@ from joulebook.battery.schemas import (
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
 from joulebook.database import db
+from joulebook.local_time import add_months, get_day_start, get_local_month
 from joulebook.logbook.capacity import find_exclusion_reason
 from joulebook.logbook.health import HEALTH_WINDOW, calculate_health_pct, calculate_health_progress
-from joulebook.months import Month
 from joulebook.services import get_now
 
 RECENT_SESSION_COUNT = 10
@@ -82,7 +82,7 @@ def _list_estimates(
     car: Car, latest_at: datetime, month_count: int
 ) -> Sequence[tuple[CapacityEstimate, ChargeSession]]:
     timezone = car.user.zone_info
-    start_at = Month.from_instant(latest_at, timezone).add_months(1 - month_count).to_range(timezone).start_at
+    start_at = get_day_start(add_months(get_local_month(latest_at, timezone), 1 - month_count), timezone)
     rows = db.session.execute(
         select(CapacityEstimate, ChargeSession)
         .join(ChargeSession)

@@ -1,10 +1,12 @@
-"""Builds the live and detail responses of a session."""
+"""Builds the summary, live and detail responses of a session."""
 
 from collections.abc import Sequence
 from dataclasses import asdict
 from decimal import Decimal
 from itertools import pairwise
 
+from joulebook.accounts.locations import resolve_location_label
+from joulebook.accounts.models import User
 from joulebook.battery.models import CapacityEstimate
 from joulebook.battery.service import build_estimate_response
 from joulebook.cars.models import Car
@@ -25,21 +27,29 @@ from joulebook.charges.thinning import thin_samples
 from joulebook.database import db
 from joulebook.logbook.capacity import find_exclusion_reason
 from joulebook.logbook.cost import SessionCost, calculate_average_price
+from joulebook.logbook.geo import build_position
 from joulebook.logbook.series import ChargeSample
 from joulebook.logbook.tariff import TariffSchedule, find_tariff_period, split_by_tariff_period
 from joulebook.services import get_now
 from joulebook.tariffs.schedules import load_session_schedule
 
 
+def build_charge_summary(session: ChargeSession, user: User) -> ChargeSummary:
+    summary = ChargeSummary.model_validate(session)
+    position = build_position(session.lat, session.lon)
+    summary.label = resolve_location_label(user, position, session.located_at_home, session.label)
+    return summary
+
+
 def build_live_charge(session: ChargeSession, car: Car) -> LiveCharge:
-    return _build_live_charge(session, load_charge_samples(session), load_session_schedule(session, car))
+    return _build_live_charge(session, car, load_charge_samples(session), load_session_schedule(session, car))
 
 
 def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
     samples = load_charge_samples(session)
     schedule = load_session_schedule(session, car)
     cost = calculate_session_cost(session, schedule)
-    live_charge = _build_live_charge(session, samples, schedule)
+    live_charge = _build_live_charge(session, car, samples, schedule)
     # The stored cost can lag behind a tariff change, and the total must match the breakdown.
     _apply_cost(live_charge, session, cost)
     has_consent = car.user.has_diagnostics_consent
@@ -66,11 +76,11 @@ def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
 
 
 def _build_live_charge(
-    session: ChargeSession, samples: Sequence[ChargeSample], schedule: TariffSchedule | None
+    session: ChargeSession, car: Car, samples: Sequence[ChargeSample], schedule: TariffSchedule | None
 ) -> LiveCharge:
     is_active = session.status == "active"
     return LiveCharge(
-        **dict(ChargeSummary.model_validate(session)),
+        **dict(build_charge_summary(session, car.user)),
         charge_limit_soc=session.charge_limit_soc,
         eta_at=session.eta_at,
         last_sample_at=samples[-1].at if samples else None,

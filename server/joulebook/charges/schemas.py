@@ -5,14 +5,13 @@ from uuid import UUID
 from pydantic import Field, WithJsonSchema, model_validator
 
 from joulebook.api.pagination import PageQuery
-from joulebook.api.schemas import ApiModel, Money, MoneyTotal, PathParameters, RequestBody, Timestamp
+from joulebook.api.schemas import ApiModel, LocalMonth, Money, MoneyTotal, PathParameters, RequestBody, Timestamp
 from joulebook.battery.schemas import CapacityEstimateResponse
 from joulebook.cars.schemas import CarQuery
 from joulebook.charges.models import ChargeStatus, CostEditor, CostSource, LocationType
 from joulebook.logbook.capacity import ExclusionReason
 from joulebook.logbook.money import round_amount
 from joulebook.logbook.tariff import WindowLabel
-from joulebook.months import MonthText
 from joulebook.tariffs.schemas import Currency, PricePerKwh
 
 MAX_TOTAL_AMOUNT = 10_000_000
@@ -39,7 +38,7 @@ class ChargeSummary(ApiModel):
     end_at: Timestamp | None
     status: ChargeStatus
     location_type: LocationType
-    label: str | None = Field(description="The place name; show Home instead when locationType is home")
+    label: str | None = Field(description="The place name; null without location consent")
     energy_added_kwh: float | None = Field(description="The billed energy")
     energy_estimated: bool
     is_unrecorded: bool = Field(description="Inferred from a rise in SOC; it has no curves")
@@ -110,7 +109,7 @@ class ChargeDetail(LiveCharge):
 class ChargeMonth(ApiModel):
     """The totals of a month's finished sessions."""
 
-    month: MonthText
+    month: LocalMonth
     session_count: int
     energy_kwh: float | None
     costs: list[MoneyTotal] = Field(description="One total for each currency")

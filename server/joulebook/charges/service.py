@@ -10,20 +10,22 @@ from joulebook.cars.models import Car
 from joulebook.cars.service import get_user_car, select_user_cars
 from joulebook.charges.models import ChargeSession
 from joulebook.charges.pricing import store_session_cost
-from joulebook.charges.responses import build_charge_detail, build_live_charge
+from joulebook.charges.responses import build_charge_detail, build_charge_summary, build_live_charge
 from joulebook.charges.schemas import (
     ChargeCostUpdate,
     ChargeDetail,
     ChargeList,
     ChargeListQuery,
     ChargeMonth,
-    ChargeSummary,
 )
 from joulebook.charges.totals import sum_charges
 from joulebook.database import db
-from joulebook.months import Month
+from joulebook.local_time import list_months
 from joulebook.recompute.requests import request_car_recompute
 from joulebook.tariffs.schedules import load_session_schedule
+from joulebook.time_ranges import (
+    build_month_range,
+)
 
 
 def build_charge_list(user: User, query: ChargeListQuery) -> ChargeList:
@@ -33,7 +35,7 @@ def build_charge_list(user: User, query: ChargeListQuery) -> ChargeList:
     active_session = None if query.cursor else find_active_session(car.id)
     return ChargeList(
         active=build_live_charge(active_session, car) if active_session else None,
-        items=[ChargeSummary.model_validate(session) for session in page.rows],
+        items=[build_charge_summary(session, user) for session in page.rows],
         months=_build_month_totals(car, page.rows),
         next_cursor=page.next_cursor,
     )
@@ -86,11 +88,11 @@ def _get_user_session(user: User, charge_id: UUID) -> tuple[ChargeSession, Car]:
 
 def _build_month_totals(car: Car, sessions: Sequence[ChargeSession]) -> list[ChargeMonth]:
     timezone = car.user.zone_info
-    months = sorted({Month.from_instant(session.start_at, timezone) for session in sessions}, reverse=True)
-    totals = sum_charges(car.id, [month.to_range(timezone) for month in months])
+    months = list_months([session.start_at for session in sessions], timezone)
+    totals = sum_charges(car.id, [build_month_range(month, timezone) for month in months])
     return [
         ChargeMonth(
-            month=str(month),
+            month=month,
             session_count=total.session_count,
             energy_kwh=total.energy_kwh,
             costs=total.costs,

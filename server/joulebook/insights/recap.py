@@ -1,5 +1,7 @@
 """The shareable summary of a finished month."""
 
+from datetime import date
+
 from joulebook.api.errors import ApiError
 from joulebook.battery.service import load_health_pct
 from joulebook.cars.models import Car
@@ -8,28 +10,31 @@ from joulebook.insights.aggregates import sum_trips
 from joulebook.insights.monthly_energy import build_monthly_energy
 from joulebook.insights.schemas import DailyDistance, MetricValue, MonthlyRecap
 from joulebook.insights.trends import build_comparison
-from joulebook.months import Month, build_day_range
+from joulebook.local_time import add_months
 from joulebook.services import get_now
+from joulebook.time_ranges import (
+    build_day_range,
+    build_month_range,
+    list_month_days,
+)
 
 
-def build_monthly_recap(car: Car, month: Month) -> MonthlyRecap:
+def build_monthly_recap(car: Car, month: date) -> MonthlyRecap:
     timezone = car.user.zone_info
-    month_range = month.to_range(timezone)
+    month_range = build_month_range(month, timezone)
     if month_range.end_at > get_now():
-        raise ApiError(422, "month_not_finished", f"month must be a finished month, got {month}", field="month")
+        raise ApiError(422, "month_not_finished", f"month must be a finished month, got {month:%Y-%m}", field="month")
 
-    previous_month = month.add_months(-1)
-    days = month.list_days()
+    previous_month = add_months(month, -1)
+    days = list_month_days(month)
     day_ranges = [build_day_range(day, day, timezone) for day in days]
     trips, previous_trips, *daily_trips = sum_trips(
-        car.id, [month_range, previous_month.to_range(timezone), *day_ranges]
+        car.id, [month_range, build_month_range(previous_month, timezone), *day_ranges]
     )
     [charges] = sum_charges(car.id, [month_range])
-    previous_distance = MetricValue(
-        month=str(previous_month), value=previous_trips.distance_km, has_pending_costs=False
-    )
+    previous_distance = MetricValue(month=previous_month, value=previous_trips.distance_km, has_pending_costs=False)
     return MonthlyRecap(
-        month=str(month),
+        month=month,
         trip_count=trips.trip_count,
         distance_km=trips.distance_km,
         previous_month_distance=build_comparison(trips.distance_km, previous_distance),

@@ -1,3 +1,5 @@
+from datetime import date
+
 from joulebook.api.blueprints import create_entitled_blueprint
 from joulebook.auth.sessions import get_current_user
 from joulebook.cars.models import Car
@@ -14,7 +16,7 @@ from joulebook.insights.schemas import (
     RecapQuery,
 )
 from joulebook.insights.trends import build_insights_report
-from joulebook.months import Month
+from joulebook.local_time import get_local_month
 from joulebook.services import get_now
 
 blueprint = create_entitled_blueprint("insights")
@@ -44,7 +46,7 @@ def list_energy_zones() -> EnergyZoneList:
     return EnergyZoneList(zones=list(load_yearly_mixes()))
 
 
-def _resolve_query(query: MonthQuery | RecapQuery) -> tuple[Car, Month]:
+def _resolve_query(query: MonthQuery | RecapQuery) -> tuple[Car, date]:
     user = get_current_user()
-    month = Month.parse(query.month) if query.month else Month.from_instant(get_now(), user.zone_info)
+    month = query.month or get_local_month(get_now(), user.zone_info)
     return get_user_car(user, query.car_id), month

@@ -3,25 +3,24 @@ from typing import Literal
 
 from pydantic import Field
 
-from joulebook.api.schemas import ApiModel, MoneyTotal
+from joulebook.api.schemas import ApiModel, LocalMonth, MoneyTotal
 from joulebook.cars.schemas import CarQuery
 from joulebook.insights.energy_mix import GenerationSource
-from joulebook.months import MonthText
 
 Metric = Literal["distance", "efficiency", "energy", "cost", "capacity"]
 ChargerType = Literal["fast", "other"]
 
 
 class MonthQuery(CarQuery):
-    month: MonthText | None = Field(default=None, description="Defaults to the current month")
+    month: LocalMonth | None = Field(default=None, description="Defaults to the current month")
 
 
 class RecapQuery(CarQuery):
-    month: MonthText = Field(description="A finished month")
+    month: LocalMonth = Field(description="A finished month")
 
 
 class MetricValue(ApiModel):
-    month: MonthText
+    month: LocalMonth
     value: float | None = Field(description="Null for a month without data")
     has_pending_costs: bool = Field(description="True when a cost total lacks sessions with a pending cost")
 
@@ -48,10 +47,10 @@ class MetricSeries(ApiModel):
 
 
 class InsightsReport(ApiModel):
-    month: MonthText
-    current_month: MonthText
-    first_month: MonthText | None = Field(description="The first month with a trip or session")
-    latest_recap_month: MonthText | None = Field(description="The latest finished month with a trip or session")
+    month: LocalMonth
+    current_month: LocalMonth
+    first_month: LocalMonth | None = Field(description="The first month with a trip or session")
+    latest_recap_month: LocalMonth | None = Field(description="The latest finished month with a trip or session")
     health_pct: float | None
     series: list[MetricSeries]
 
@@ -77,7 +76,7 @@ class EnergyMixSource(ApiModel):
 
 
 class MonthlyEnergy(ApiModel):
-    month: MonthText
+    month: LocalMonth
     total_kwh: float | None = Field(description="Null for a month without a finished session")
     home_kwh: float | None
     home_sources: list[GenerationShare] = Field(description="Adds up to homeKwh; sources at 0 are omitted")
@@ -98,7 +97,7 @@ class DailyDistance(ApiModel):
 class MonthlyRecap(ApiModel):
     """It holds no location, so that it is safe to share."""
 
-    month: MonthText
+    month: LocalMonth
     trip_count: int
     distance_km: float | None
     previous_month_distance: MetricComparison

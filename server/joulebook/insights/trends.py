@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from datetime import date
 from typing import NamedTuple
 
 from joulebook.battery.service import load_health_pct
@@ -10,20 +11,24 @@ from joulebook.cars.models import Car
 from joulebook.charges.totals import ChargeTotals, sum_charges
 from joulebook.insights.aggregates import TripTotals, calculate_median_capacities, find_activity_bounds, sum_trips
 from joulebook.insights.schemas import InsightsReport, Metric, MetricComparison, MetricPoint, MetricSeries, MetricValue
-from joulebook.months import MONTHS_PER_YEAR, Month
+from joulebook.local_time import add_months, get_day_start, get_local_month
 from joulebook.services import get_now
+from joulebook.time_ranges import (
+    build_month_range,
+)
 
+MONTHS_PER_YEAR = 12
 SERIES_MONTH_COUNT = 12
 
 
 class Period(NamedTuple):
     """A whole month, or only its days up to through_day."""
 
-    month: Month
+    month: date
     through_day: int | None
 
     def add_months(self, month_count: int) -> "Period":
-        return Period(self.month.add_months(month_count), self.through_day)
+        return Period(add_months(self.month, month_count), self.through_day)
 
 
 @dataclass(frozen=True, slots=True)
@@ -47,22 +52,22 @@ class PeriodFigures:
                 return self.capacity_kwh
 
 
-def build_insights_report(car: Car, last_month: Month) -> InsightsReport:
+def build_insights_report(car: Car, last_month: date) -> InsightsReport:
     timezone = car.user.zone_info
     now = get_now()
-    current_month = Month.from_instant(now, timezone)
-    months = [last_month.add_months(offset) for offset in range(1 - SERIES_MONTH_COUNT, 1)]
+    current_month = get_local_month(now, timezone)
+    months = [add_months(last_month, offset) for offset in range(1 - SERIES_MONTH_COUNT, 1)]
     periods = [Period(month, now.astimezone(timezone).day if month == current_month else None) for month in months]
     figures = _load_figures(
         car, list({period.add_months(offset) for period in periods for offset in (0, -1, -MONTHS_PER_YEAR)})
     )
     currencies = _rank_currencies([figures[period] for period in reversed(periods)])
-    first_at, last_finished_at = find_activity_bounds(car.id, before=current_month.to_range(timezone).start_at)
+    first_at, last_finished_at = find_activity_bounds(car.id, before=get_day_start(current_month, timezone))
     return InsightsReport(
-        month=str(last_month),
-        current_month=str(current_month),
-        first_month=str(Month.from_instant(first_at, timezone)) if first_at else None,
-        latest_recap_month=str(Month.from_instant(last_finished_at, timezone)) if last_finished_at else None,
+        month=last_month,
+        current_month=current_month,
+        first_month=get_local_month(first_at, timezone) if first_at else None,
+        latest_recap_month=get_local_month(last_finished_at, timezone) if last_finished_at else None,
         health_pct=load_health_pct(car),
         series=[
             _build_series("distance", None, periods, figures),
@@ -81,7 +86,7 @@ def build_comparison(value: float | None, other: MetricValue) -> MetricCompariso
 
 
 def _load_figures(car: Car, periods: Sequence[Period]) -> dict[Period, PeriodFigures]:
-    ranges = [period.month.to_range(car.user.zone_info, period.through_day) for period in periods]
+    ranges = [build_month_range(period.month, car.user.zone_info, period.through_day) for period in periods]
     has_consent = car.user.has_diagnostics_consent
     capacities = calculate_median_capacities(car.id, ranges) if has_consent else [None] * len(ranges)
     figures = map(PeriodFigures, sum_trips(car.id, ranges), sum_charges(car.id, ranges), capacities)
@@ -99,7 +104,7 @@ def _build_series(
 ) -> MetricSeries:
     values = {
         period: MetricValue(
-            month=str(period.month),
+            month=period.month,
             value=period_figures.get_value(metric, currency),
             has_pending_costs=metric == "cost" and period_figures.charges.pending_cost_count > 0,
         )

@@ -31,9 +31,7 @@ def calculate_flat_cost(energy_kwh: float, price_per_kwh: Decimal, currency: str
     return Money(round_amount(convert_energy_to_decimal(energy_kwh) * price_per_kwh, currency), currency)
 
 
-def calculate_tariff_cost(
-    schedule: TariffSchedule, intervals: Sequence[EnergyInterval]
-) -> SessionCost:
+def calculate_tariff_cost(schedule: TariffSchedule, intervals: Sequence[EnergyInterval]) -> SessionCost:
     """Return one line for each tariff period in which energy flowed."""
     if not intervals:
         return SessionCost(Money(Decimal(0), schedule.currency))
@@ -61,9 +59,7 @@ def calculate_average_price(cost: SessionCost, energy_kwh: float | None) -> Deci
     return round(cost.total.amount / decimal_energy_kwh, AVERAGE_PRICE_DECIMAL_PLACES) if decimal_energy_kwh else None
 
 
-def _distribute_energy(
-    intervals: Sequence[EnergyInterval], periods: Sequence[TariffPeriod]
-) -> list[float]:
+def _distribute_energy(intervals: Sequence[EnergyInterval], periods: Sequence[TariffPeriod]) -> list[float]:
     period_starts = [period.start_at for period in periods]
     energies_kwh = [0.0] * len(periods)
     for interval in intervals:

@@ -23,7 +23,9 @@ class PricedCharge(NamedTuple):
     currency: str
 
 
-def calculate_trip_energy(start_soc: float | None, end_soc: float | None, capacity_kwh: float, *, is_unrecorded: bool = False) -> float | None:
+def calculate_trip_energy(
+    start_soc: float | None, end_soc: float | None, capacity_kwh: float, *, is_unrecorded: bool = False
+) -> float | None:
     """A rise in SOC is regeneration and gives negative energy. On an unrecorded trip it can be a charge: None."""
     if start_soc is None or end_soc is None or (is_unrecorded and end_soc > start_soc):
         return None
