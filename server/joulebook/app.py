@@ -27,6 +27,11 @@ from joulebook.schedule import init_celery
 from joulebook.services import Services
 from joulebook.settings import Settings
 from joulebook.tesla import routes as tesla_routes
+from joulebook.battery import routes as battery_routes
+from joulebook.charges import routes as charge_routes
+from joulebook.insights import routes as insight_routes
+from joulebook.insights.commands import energy_mix_commands
+from joulebook.tariffs import routes as tariff_routes
 from joulebook.tesla.commands import tesla_commands
 from joulebook.usage import routes as usage_routes
 
@@ -45,6 +50,10 @@ BLUEPRINTS = [
     tesla_routes.linking_blueprint,
     tesla_routes.links_blueprint,
     tesla_routes.partner_blueprint,
+    charge_routes.blueprint,
+    tariff_routes.blueprint,
+    battery_routes.blueprint,
+    insight_routes.blueprint,
 ]
 
 
@@ -107,6 +116,7 @@ def create_app(services: Services | None = None) -> JoulebookApp:
     init_celery(app, settings)
     init_live_updates(app, settings)
     app.cli.add_command(subscription_commands)
+    app.cli.add_command(energy_mix_commands)
     app.cli.add_command(tesla_commands)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

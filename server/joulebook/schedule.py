@@ -8,10 +8,12 @@ from flask import Flask
 
 from joulebook.accounts.tasks import erase_deleted_records
 from joulebook.auth.tasks import purge_expired_credentials
+from joulebook.recompute.tasks import process_recompute_requests
 from joulebook.settings import Settings
 from joulebook.tesla.tasks import dispatch_tesla_upkeep
 
 PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
+    (process_recompute_requests, timedelta(seconds=1)),
     (purge_expired_credentials, timedelta(hours=1)),
     (erase_deleted_records, timedelta(seconds=30)),
     (dispatch_tesla_upkeep, timedelta(seconds=5)),

@@ -23,7 +23,6 @@ from joulebook.charges.schemas import (
     LiveCharge,
     TariffPeriodResponse,
 )
-from joulebook.charges.thinning import thin_samples
 from joulebook.database import db
 from joulebook.logbook.capacity import find_exclusion_reason
 from joulebook.logbook.cost import SessionCost, calculate_average_price
@@ -32,6 +31,8 @@ from joulebook.logbook.series import ChargeSample
 from joulebook.logbook.tariff import TariffSchedule, find_tariff_period, split_by_tariff_period
 from joulebook.services import get_now
 from joulebook.tariffs.schedules import load_session_schedule
+
+MAX_SAMPLE_COUNT = 600
 
 
 def build_charge_summary(session: ChargeSession, user: User) -> ChargeSummary:
@@ -46,7 +47,7 @@ def build_live_charge(session: ChargeSession, car: Car) -> LiveCharge:
 
 
 def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
-    samples = load_charge_samples(session)
+    samples = load_charge_samples(session, max_count=MAX_SAMPLE_COUNT)
     schedule = load_session_schedule(session, car)
     cost = calculate_session_cost(session, schedule)
     live_charge = _build_live_charge(session, car, samples, schedule)
@@ -60,7 +61,7 @@ def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
         battery_energy_kwh=session.battery_energy_kwh,
         samples=[
             ChargeSampleResponse(t=sample.at, kw=sample.power_kw, soc=sample.soc_pct)
-            for sample in thin_samples(samples)
+            for sample in samples
         ],
         gaps=[ChargeGap(start_at=first.at, end_at=last.at) for first, last in pairwise(samples) if last.is_after_gap],
         tariff_periods=[TariffPeriodResponse.model_validate(period) for period in periods],

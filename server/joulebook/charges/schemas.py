@@ -94,7 +94,7 @@ class CostLineResponse(TariffPeriodResponse):
 
 class ChargeDetail(LiveCharge):
     battery_energy_kwh: float | None = Field(description="The energy that reached the battery, where measured")
-    samples: list[ChargeSampleResponse] = Field(description="Thinned to about 600, keeping peaks and gap edges")
+    samples: list[ChargeSampleResponse] = Field(description="Downsampled to at most 600")
     gaps: list[ChargeGap]
     tariff_periods: list[TariffPeriodResponse] = Field(description="Consecutive bands up to the last sample")
     breakdown: list[CostLineResponse] = Field(description="Adds up to costAmount; empty for an entered cost")

@@ -12,7 +12,7 @@ from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.live import emit_to_user
 from joulebook.recompute.figures import update_derived_figures
-from joulebook.recompute.locks import lock_car
+from joulebook.telemetry.scheduling import lock_logbooks
 from joulebook.recompute.models import RecomputeRequest
 from joulebook.recompute.requests import request_car_recompute
 from joulebook.services import get_now
@@ -53,7 +53,7 @@ def _claim_due_car() -> UUID | None:
 
 
 def _recompute_next_chunk(car_id: UUID) -> None:
-    lock_car(car_id)
+    lock_logbooks([car_id])
     since = _take_requests(car_id)
     until = _find_chunk_end(car_id, since)
     update_derived_figures({car_id: since}, until)

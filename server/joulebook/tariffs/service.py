@@ -6,7 +6,7 @@ from joulebook.accounts.models import User
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
 from joulebook.database import db
-from joulebook.recompute.locks import lock_user_cars
+from joulebook.telemetry.scheduling import lock_logbooks
 from joulebook.recompute.requests import request_recompute
 from joulebook.tariffs.models import Tariff
 from joulebook.tariffs.schemas import TariffDefinition, TariffLimits, TariffList, TariffsUpdate
@@ -40,12 +40,13 @@ def _list_current_tariffs(user: User) -> Sequence[Tariff]:
 
 
 def _lock_past_costs(user: User) -> None:
-    lock_user_cars(user.id)
+    car_ids = db.session.scalars(select(Car.id).where(Car.user_id == user.id)).all()
+    lock_logbooks(car_ids)
     for tariff in _list_current_tariffs(user):
         db.session.execute(
             update(ChargeSession)
             .where(
-                ChargeSession.car_id.in_(select(Car.id).where(Car.user_id == user.id)),
+                ChargeSession.car_id.in_(car_ids),
                 ChargeSession.location_type == tariff.kind,
                 ChargeSession.status != "active",
                 ~ChargeSession.is_unrecorded,
