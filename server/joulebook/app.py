@@ -15,23 +15,23 @@ from joulebook.alerts import models  # noqa: F401
 from joulebook.api.errors import ErrorResponse, build_validation_response, register_error_handlers
 from joulebook.api.rate_limits import limiter
 from joulebook.auth import routes as auth_routes
+from joulebook.battery import routes as battery_routes
 from joulebook.billing import routes as billing_routes
 from joulebook.billing.commands import subscription_commands
 from joulebook.cars import routes as car_routes
 from joulebook.cars import snapshot_routes
+from joulebook.charges import routes as charge_routes
 from joulebook.clock import SystemClock
 from joulebook.database import build_engine_url, db
+from joulebook.insights import routes as insight_routes
+from joulebook.insights.commands import energy_mix_commands
 from joulebook.live import init_live_updates
 from joulebook.mail import SmtpMailer
 from joulebook.schedule import init_celery
 from joulebook.services import Services
 from joulebook.settings import Settings
-from joulebook.tesla import routes as tesla_routes
-from joulebook.battery import routes as battery_routes
-from joulebook.charges import routes as charge_routes
-from joulebook.insights import routes as insight_routes
-from joulebook.insights.commands import energy_mix_commands
 from joulebook.tariffs import routes as tariff_routes
+from joulebook.tesla import routes as tesla_routes
 from joulebook.tesla.commands import tesla_commands
 from joulebook.usage import routes as usage_routes
 

@@ -27,7 +27,7 @@ from joulebook.database import db
 from joulebook.logbook.capacity import find_exclusion_reason
 from joulebook.logbook.cost import SessionCost, calculate_average_price
 from joulebook.logbook.geo import build_position
-from joulebook.logbook.series import ChargeSample
+from joulebook.logbook.series import ChargeSample, decompress_rows, downsample_rows, parse_samples
 from joulebook.logbook.tariff import TariffSchedule, find_tariff_period, split_by_tariff_period
 from joulebook.services import get_now
 from joulebook.tariffs.schedules import load_session_schedule
@@ -47,7 +47,7 @@ def build_live_charge(session: ChargeSession, car: Car) -> LiveCharge:
 
 
 def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
-    samples = load_charge_samples(session, max_count=MAX_SAMPLE_COUNT)
+    samples = parse_samples(downsample_rows(decompress_rows(session.encoded_curves), MAX_SAMPLE_COUNT))
     schedule = load_session_schedule(session, car)
     cost = calculate_session_cost(session, schedule)
     live_charge = _build_live_charge(session, car, samples, schedule)
@@ -59,10 +59,7 @@ def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
     return ChargeDetail(
         **dict(live_charge),
         battery_energy_kwh=session.battery_energy_kwh,
-        samples=[
-            ChargeSampleResponse(t=sample.at, kw=sample.power_kw, soc=sample.soc_pct)
-            for sample in samples
-        ],
+        samples=[ChargeSampleResponse(t=sample.at, kw=sample.power_kw, soc=sample.soc_pct) for sample in samples],
         gaps=[ChargeGap(start_at=first.at, end_at=last.at) for first, last in pairwise(samples) if last.is_after_gap],
         tariff_periods=[TariffPeriodResponse.model_validate(period) for period in periods],
         breakdown=[

@@ -12,10 +12,10 @@ from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.live import emit_to_user
 from joulebook.recompute.figures import update_derived_figures
-from joulebook.telemetry.scheduling import lock_logbooks
 from joulebook.recompute.models import RecomputeRequest
 from joulebook.recompute.requests import request_car_recompute
 from joulebook.services import get_now
+from joulebook.telemetry.scheduling import lock_logbooks
 from joulebook.trips.models import Trip
 
 CHUNK_SESSION_COUNT = 100

@@ -6,11 +6,11 @@ from joulebook.accounts.models import User
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
 from joulebook.database import db
-from joulebook.telemetry.scheduling import lock_logbooks
 from joulebook.recompute.requests import request_recompute
 from joulebook.tariffs.models import Tariff
 from joulebook.tariffs.schemas import TariffDefinition, TariffLimits, TariffList, TariffsUpdate
 from joulebook.tariffs.validation import validate_coverage
+from joulebook.telemetry.scheduling import lock_logbooks
 
 
 def build_tariff_list(user: User) -> TariffList:

@@ -30,12 +30,18 @@ PEAK_TARIFF = build_tariff(build_window("17:00", "21:00", 0.4, "peak"), build_wi
 def save_tariffs(client, *tariffs, keep_past_costs=False):
     response = client.put("/tariffs", json={"tariffs": list(tariffs), "keepPastCosts": keep_past_costs})
     assert response.status_code == 200, response.json
+    run_recompute_task()
+
+
+def run_recompute_task():
     process_recompute_requests()
+    db.session.expire_all()
 
 
 def derive_figures(car, since):
     update_derived_figures({car.id: since})
     db.session.commit()
+    db.session.expire_all()
 
 
 def record_session(car, start_at=EVENING_START, energy_kwh=10, soc=(50, 62), minutes=120, gap_minute=None, **columns):

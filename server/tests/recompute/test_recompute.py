@@ -10,7 +10,6 @@ from joulebook.recompute import tasks
 from joulebook.recompute.figures import update_derived_figures
 from joulebook.recompute.models import RecomputeRequest
 from joulebook.recompute.requests import request_recompute
-from joulebook.recompute.tasks import process_recompute_requests
 from joulebook.trips.models import Trip
 from tests.charges.factories import (
     EVENING_START,
@@ -18,6 +17,7 @@ from tests.charges.factories import (
     derive_figures,
     record_capacity,
     record_session,
+    run_recompute_task,
     save_tariffs,
 )
 from tests.factories import create_car, create_trip, create_user
@@ -129,7 +129,7 @@ def test_moved_home_reclassifies_sessions(car, user):
 
     request_recompute(user.id)
     db.session.commit()
-    process_recompute_requests()
+    run_recompute_task()
 
     assert session.location_type == "other"
 
