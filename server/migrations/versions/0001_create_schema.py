@@ -10,6 +10,14 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "energy_mixes",
+        sa.Column("zone", sa.Text(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("source_shares", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("credit", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("zone", "first_day", name=op.f("pk_energy_mixes")),
+    )
+    op.create_table(
         "screen_view_counts",
         sa.Column("day", sa.Date(), nullable=False),
         sa.Column("screen", sa.Text(), nullable=False),
@@ -106,6 +114,22 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_table(
+        "tariffs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("home", "fast", native_enum=False, length=32), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("seasons", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("locked_timezone", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tariffs_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tariffs")),
+    )
+    op.create_index(op.f("ix_tariffs_user_id"), "tariffs", ["user_id"], unique=False)
+    op.create_index(
+        "uq_tariffs_current", "tariffs", ["user_id", "kind"], unique=True, postgresql_where=sa.text("is_current")
     )
     op.create_table(
         "tesla_accounts",
@@ -231,12 +255,21 @@ def upgrade() -> None:
         sa.Column("cost_amount", sa.Numeric(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=True),
         sa.Column("eta_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("override_rate", sa.Numeric(), nullable=True),
+        sa.Column("override_total", sa.Numeric(), nullable=True),
+        sa.Column("override_currency", sa.Text(), nullable=True),
+        sa.Column("locked_tariff_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_charge_sessions_car_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["locked_tariff_id"], ["tariffs.id"], name=op.f("fk_charge_sessions_locked_tariff_id"), ondelete="SET NULL"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_sessions")),
     )
+    op.create_index(op.f("ix_charge_sessions_car_id_end_at"), "charge_sessions", ["car_id", "end_at"], unique=False)
     op.create_index(
         op.f("ix_charge_sessions_car_id_start_at_id"), "charge_sessions", ["car_id", "start_at", "id"], unique=False
     )
+    op.create_index(op.f("ix_charge_sessions_locked_tariff_id"), "charge_sessions", ["locked_tariff_id"], unique=False)
     op.create_table(
         "logbook_checkpoints",
         sa.Column("car_id", sa.Uuid(), nullable=False),
@@ -248,6 +281,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("car_id", "at", name=op.f("pk_logbook_checkpoints")),
     )
     op.create_index(op.f("ix_logbook_checkpoints_at"), "logbook_checkpoints", ["at"], unique=False)
+    op.create_table(
+        "recompute_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_recompute_requests_car_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recompute_requests")),
+    )
+    op.create_index(op.f("ix_recompute_requests_car_id"), "recompute_requests", ["car_id"], unique=False)
+    op.create_index(op.f("ix_recompute_requests_due_at"), "recompute_requests", ["due_at"], unique=False)
     op.create_table(
         "telemetry_pending_ranges",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -304,6 +348,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_trips_car_id_start_at_id"), "trips", ["car_id", "start_at", "id"], unique=False)
     op.create_table(
+        "capacity_estimates",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("car_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity_kwh", sa.Double(), nullable=False),
+        sa.Column("margin_kwh", sa.Double(), nullable=False),
+        sa.Column("is_reliable", sa.Boolean(), nullable=False),
+        sa.Column("is_efficiency_measured", sa.Boolean(), nullable=False),
+        sa.Column("median_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("median_capacity_kwh", sa.Double(), nullable=True),
+        sa.Column("median_margin_kwh", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_capacity_estimates_car_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["charge_sessions.id"], name=op.f("fk_capacity_estimates_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_capacity_estimates")),
+    )
+    op.create_index(op.f("ix_capacity_estimates_car_id_at"), "capacity_estimates", ["car_id", "at"], unique=False)
+    op.create_table(
         "trip_point_chunks",
         sa.Column("trip_id", sa.Uuid(), nullable=False),
         sa.Column("first_index", sa.Integer(), nullable=False),
@@ -317,14 +380,21 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("trip_point_chunks")
+    op.drop_index(op.f("ix_capacity_estimates_car_id_at"), table_name="capacity_estimates")
+    op.drop_table("capacity_estimates")
     op.drop_index(op.f("ix_trips_car_id_start_at_id"), table_name="trips")
     op.drop_table("trips")
     op.drop_table("telemetry_records")
     op.drop_index(op.f("ix_telemetry_pending_ranges_car_id"), table_name="telemetry_pending_ranges")
     op.drop_table("telemetry_pending_ranges")
+    op.drop_index(op.f("ix_recompute_requests_due_at"), table_name="recompute_requests")
+    op.drop_index(op.f("ix_recompute_requests_car_id"), table_name="recompute_requests")
+    op.drop_table("recompute_requests")
     op.drop_index(op.f("ix_logbook_checkpoints_at"), table_name="logbook_checkpoints")
     op.drop_table("logbook_checkpoints")
+    op.drop_index(op.f("ix_charge_sessions_locked_tariff_id"), table_name="charge_sessions")
     op.drop_index(op.f("ix_charge_sessions_car_id_start_at_id"), table_name="charge_sessions")
+    op.drop_index(op.f("ix_charge_sessions_car_id_end_at"), table_name="charge_sessions")
     op.drop_table("charge_sessions")
     op.drop_index(op.f("ix_car_logbooks_due_at"), table_name="car_logbooks")
     op.drop_table("car_logbooks")
@@ -338,6 +408,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tesla_accounts_subject"), table_name="tesla_accounts")
     op.drop_index(op.f("ix_tesla_accounts_due_at"), table_name="tesla_accounts")
     op.drop_table("tesla_accounts")
+    op.drop_index("uq_tariffs_current", table_name="tariffs", postgresql_where=sa.text("is_current"))
+    op.drop_index(op.f("ix_tariffs_user_id"), table_name="tariffs")
+    op.drop_table("tariffs")
     op.drop_table("subscriptions")
     op.drop_index("uq_cars_recording_vin", table_name="cars", postgresql_where=sa.text("is_recording"))
     op.drop_index(op.f("ix_cars_user_id"), table_name="cars")
@@ -349,3 +422,4 @@ def downgrade() -> None:
     op.drop_table("tesla_cleanups")
     op.drop_table("sign_in_challenges")
     op.drop_table("screen_view_counts")
+    op.drop_table("energy_mixes")
