@@ -2,6 +2,9 @@
 
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from uuid import UUID
+
+from joulebook.alerts.schemas import AlertResponse
 
 
 @dataclass
@@ -32,3 +35,15 @@ class FakeMailer:
         if self.error:
             raise self.error
         self.emails.append(SentEmail(recipient, subject, body))
+
+
+@dataclass
+class FakePushSender:
+    sent_alerts: list[AlertResponse] = field(default_factory=list)
+    scheduled_alerts: list[AlertResponse] = field(default_factory=list)
+
+    def send_alert(self, user_id: UUID, alert: AlertResponse) -> None:
+        self.sent_alerts.append(alert)
+
+    def schedule_alert(self, user_id: UUID, alert: AlertResponse) -> None:
+        self.scheduled_alerts.append(alert)

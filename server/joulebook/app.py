@@ -11,7 +11,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from joulebook import health
 from joulebook.accounts import routes as account_routes
-from joulebook.alerts import models  # noqa: F401
+from joulebook.alerts import routes as alert_routes
+from joulebook.alerts.socket_sender import SocketPushSender
 from joulebook.api.errors import ErrorResponse, build_validation_response, register_error_handlers
 from joulebook.api.rate_limits import limiter
 from joulebook.auth import routes as auth_routes
@@ -23,6 +24,7 @@ from joulebook.cars import snapshot_routes
 from joulebook.charges import routes as charge_routes
 from joulebook.clock import SystemClock
 from joulebook.database import build_engine_url, db
+from joulebook.exports import routes as export_routes
 from joulebook.insights import routes as insight_routes
 from joulebook.insights.commands import energy_mix_commands
 from joulebook.live import init_live_updates
@@ -33,6 +35,7 @@ from joulebook.settings import Settings
 from joulebook.tariffs import routes as tariff_routes
 from joulebook.tesla import routes as tesla_routes
 from joulebook.tesla.commands import tesla_commands
+from joulebook.trips import routes as trip_routes
 from joulebook.usage import routes as usage_routes
 
 MAX_BODY_BYTES = 64 * 1024
@@ -45,6 +48,9 @@ BLUEPRINTS = [
     account_routes.blueprint,
     billing_routes.blueprint,
     usage_routes.blueprint,
+    alert_routes.blueprint,
+    trip_routes.blueprint,
+    export_routes.blueprint,
     car_routes.blueprint,
     snapshot_routes.blueprint,
     tesla_routes.linking_blueprint,
@@ -72,6 +78,7 @@ def create_services(settings: Settings) -> Services:
         clock=SystemClock(),
         redis=Redis.from_url(settings.redis_url, socket_connect_timeout=CONNECTION_TIMEOUT_SECONDS),
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
+        push_sender=SocketPushSender(),
     )
 
 

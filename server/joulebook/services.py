@@ -7,6 +7,7 @@ from typing import cast
 from flask import current_app
 from redis import Redis
 
+from joulebook.alerts.push import PushSender
 from joulebook.billing.verifier import PurchaseVerifier
 from joulebook.clock import Clock
 from joulebook.mail import Mailer
@@ -19,6 +20,7 @@ class Services:
     clock: Clock
     redis: Redis
     mailer: Mailer
+    push_sender: PushSender
     purchase_verifier: PurchaseVerifier | None = None
 
 

@@ -6,7 +6,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import delete
 
 from dev.databases import create_scratch_database
-from dev.fakes import FakeClock, FakeMailer
+from dev.fakes import FakeClock, FakeMailer, FakePushSender
 from dev.settings import DevSettings
 from joulebook.app import create_app, create_services
 from joulebook.database import Base, db
@@ -37,11 +37,16 @@ def mailer():
 
 
 @pytest.fixture
-def app(configured_app, clock, mailer):
+def push_sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def app(configured_app, clock, mailer, push_sender):
     """The application with fake services, an app context, empty tables and no Redis keys."""
     services = configured_app.extensions["services"]
     configured_app.extensions["services"] = replace(
-        services, settings=services.settings.model_copy(), clock=clock, mailer=mailer
+        services, settings=services.settings.model_copy(), clock=clock, mailer=mailer, push_sender=push_sender
     )
     configured_app.extensions["celery"].set_current()
     with configured_app.app_context():

@@ -7,6 +7,7 @@ from flask import current_app
 from flask.testing import FlaskClient
 
 from joulebook.accounts.models import User
+from joulebook.alerts.models import AlertEvent
 from joulebook.auth.sessions import create_session
 from joulebook.billing.models import Subscription
 from joulebook.cars.models import Car
@@ -72,6 +73,10 @@ def create_trip(car, start_at=START_TIME, **columns):
 def create_charge_session(car, start_at=START_TIME, **columns):
     defaults = {"end_at": start_at + timedelta(hours=2), "status": "completed", "energy_added_kwh": 10.0}
     return save_row(ChargeSession(car_id=car.id, start_at=start_at, **defaults | columns))
+
+
+def create_alert(car, **columns):
+    return save_row(AlertEvent(car_id=car.id, **{"type": "left_unlocked", "at": START_TIME} | columns))
 
 
 def create_token(user):

@@ -22,8 +22,8 @@ def test_unknown_path_has_the_error_shape(anonymous_client):
     assert anonymous_client.get("/missing").json["code"] == "not_found"
 
 
-def test_production_settings_have_no_default_secret(monkeypatch):
+def test_production_settings_have_no_default_secret(monkeypatch, settings):
     monkeypatch.delenv("SECRET_KEY", raising=False)
 
     with pytest.raises(ValidationError, match="secret_key"):
-        Settings()
+        Settings(**settings.model_dump(exclude={"secret_key"}))

@@ -9,6 +9,7 @@ from joulebook.billing.schemas import Entitlement, PlanOffer, SubscriptionRespon
 from joulebook.billing.service import RECORDING_PERIOD_AFTER_EXPIRY, get_subscription_state, has_entitlement
 from joulebook.database import db
 from joulebook.services import get_now, get_services, get_settings
+from joulebook.tesla.locks import lock_user
 from joulebook.tesla.service import request_telemetry_sync
 
 TRIAL_DURATION = timedelta(days=7)
@@ -42,7 +43,7 @@ def build_subscription_response(subscription: Subscription, now: datetime) -> Su
 
 def start_trial(user: User, plan: Plan) -> None:
     """Start the account's only trial. A repeated request during that trial changes nothing."""
-    db.session.refresh(user, with_for_update={"key_share": True})
+    lock_user(user.id)
     db.session.refresh(user, ["subscription"])
     if user.subscription is None:
         save_subscription(user, plan, "trial", get_now() + TRIAL_DURATION)

@@ -31,7 +31,7 @@ def build_trip_export(user: User, query: TripExportQuery) -> Response:
 def build_download(user: User, name: str, extension: str, chunks: Iterator[str] | Iterator[bytes]) -> Response:
     file_name = f"joulebook-{name}-{get_now().astimezone(user.zone_info):%Y-%m-%d}.{extension}"
     return Response(
-        stream_with_context(chunks),  # type: ignore[type-var]
+        stream_with_context(chunks),
         mimetype=MIME_TYPES[extension],
         headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
     )

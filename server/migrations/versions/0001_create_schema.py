@@ -154,15 +154,42 @@ def upgrade() -> None:
         "alert_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("car_id", sa.Uuid(), nullable=False),
-        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "charge_finished",
+                "charge_interrupted",
+                "charge_no_power",
+                "not_plugged_in",
+                "left_unlocked",
+                "window_open",
+                "low_tire_pressure",
+                "low_battery",
+                "software_update",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("deferred_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_scheduled", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_session_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_alert_events_car_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_events")),
     )
     op.create_index(op.f("ix_alert_events_car_id_at"), "alert_events", ["car_id", "at"], unique=False)
+    op.create_index(
+        "ix_alert_events_email_due_at",
+        "alert_events",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
     op.create_index(
         "ix_alert_events_undelivered",
         "alert_events",
@@ -402,6 +429,9 @@ def downgrade() -> None:
     op.drop_table("car_links")
     op.drop_index(
         "ix_alert_events_undelivered", table_name="alert_events", postgresql_where=sa.text("delivered_at IS NULL")
+    )
+    op.drop_index(
+        "ix_alert_events_email_due_at", table_name="alert_events", postgresql_where=sa.text("email_due_at IS NOT NULL")
     )
     op.drop_index(op.f("ix_alert_events_car_id_at"), table_name="alert_events")
     op.drop_table("alert_events")
