@@ -1,16 +1,22 @@
 from dataclasses import replace
+from threading import Thread
 from uuid import uuid4
 
 import pytest
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import delete
+from werkzeug.serving import make_server
 
 from dev.databases import create_scratch_database
+from dev.fake_tesla.app import create_fake_tesla_app
+from dev.fake_tesla.links import get_store
+from dev.fake_tesla.settings import build_tesla_settings
 from dev.fakes import FakeClock, FakeMailer, FakePushSender
 from dev.settings import DevSettings
 from joulebook.app import create_app, create_services
 from joulebook.database import Base, db
 from tests.factories import START_TIME, create_car, create_client, create_user
+from tests.tesla.driver import TeslaDriver
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -84,3 +90,13 @@ def client(user):
 @pytest.fixture
 def anonymous_client(app):
     return create_client(None)
+
+
+@pytest.fixture
+def tesla(settings, clock):
+    """A fake Tesla on a free loopback port, with the application pointed at it."""
+    server = make_server("127.0.0.1", 0, create_fake_tesla_app(get_store(), clock.get_now), threaded=True)
+    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}, daemon=True).start()
+    settings.tesla = build_tesla_settings(f"http://127.0.0.1:{server.port}")
+    yield TeslaDriver(get_store(), clock)
+    server.shutdown()

@@ -61,7 +61,7 @@ class FakeTeslaState(BaseModel):
     def revoke_grants(self, email: str) -> None:
         self.grants = [grant for grant in self.grants if grant.email != email]
 
-    def start_outage(self, outage: Outage) -> None:
+    def set_outage(self, outage: Outage | None) -> None:
         self.outage = outage
         if outage == "billing_limit":
             self.configs.clear()
