@@ -3,6 +3,7 @@ import { addAuthRoutes } from './fixtures/auth';
 import { addCarRoutes } from './fixtures/cars';
 import { addSubscriptionRoutes } from './fixtures/subscription';
 import { addSnapshotRoutes } from './fixtures/snapshots';
+import { addTeslaRoutes } from './fixtures/tesla';
 import { MemoryApi } from './memoryApi';
 
 export { HttpFailure, type MemoryApi } from './memoryApi';
@@ -15,5 +16,6 @@ export function createMemoryApi(): MemoryApi {
   addCarRoutes(api);
   addSubscriptionRoutes(api);
   addSnapshotRoutes(api);
+  addTeslaRoutes(api);
   return api;
 }

@@ -3,6 +3,7 @@ import { type Adapters, systemClock } from '@/services';
 import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
 import { browserSecureStorage } from './browserSecureStorage';
+import { iframeWebBrowser } from './iframeWebBrowser';
 import { TypedDateTimePicker } from './TypedDateTimePicker';
 import { svgMap } from './svgMap';
 
@@ -13,4 +14,5 @@ export const browserAdapters: Adapters = {
   map: svgMap,
   network: browserNetwork,
   secureStorage: browserSecureStorage,
+  webBrowser: iframeWebBrowser,
 };

@@ -7,6 +7,7 @@ import type { MemoryApi } from '../api/memoryApi';
 import { FakeFiles } from '../standIns/FakeFiles';
 import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
 import { FakeNetwork } from '../standIns/FakeNetwork';
+import { FakeWebBrowser } from '../standIns/FakeWebBrowser';
 import { createMemorySecureStorage } from '../standIns/memorySecureStorage';
 import { TypedDateTimePicker } from '../standIns/TypedDateTimePicker';
 import { svgMap } from '../standIns/svgMap';
@@ -31,6 +32,7 @@ function createTestAdapters(): Adapters {
     map: svgMap,
     network: new FakeNetwork(),
     secureStorage: createMemorySecureStorage(),
+    webBrowser: new FakeWebBrowser(),
   };
 }
 

@@ -3,12 +3,14 @@ import { type AuthApi, createAuthApi } from './auth/api';
 import { type CarsApi, createCarsApi } from './cars/api';
 import type { HttpClient } from './http/client';
 import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
+import { createTeslaApi, type TeslaApi } from './tesla/api';
 
 export interface LogbookApi {
   account: AccountApi;
   auth: AuthApi;
   cars: CarsApi;
   subscription: SubscriptionApi;
+  tesla: TeslaApi;
 }
 
 export function createLogbookApi(http: HttpClient): LogbookApi {
@@ -17,5 +19,6 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
     auth: createAuthApi(http),
     cars: createCarsApi(http),
     subscription: createSubscriptionApi(http),
+    tesla: createTeslaApi(http),
   };
 }

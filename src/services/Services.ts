@@ -7,6 +7,7 @@ import type { Files } from '@/platform/files';
 import type { MapService } from '@/platform/map';
 import type { Network } from '@/platform/network';
 import type { SecureStorage } from '@/platform/secureStorage';
+import type { WebBrowser } from '@/platform/webView';
 
 import type { Clock } from './clock';
 
@@ -18,6 +19,7 @@ export interface Adapters {
   map: MapService;
   network: Network;
   secureStorage: SecureStorage;
+  webBrowser: WebBrowser;
 }
 
 /** Everything that differs between the release, the dev entry, the demo and tests. */

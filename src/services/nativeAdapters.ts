@@ -3,6 +3,7 @@ import { nativeFiles } from '@/platform/nativeFiles';
 import { nativeMap } from '@/platform/nativeMap';
 import { nativeNetwork } from '@/platform/nativeNetwork';
 import { nativeSecureStorage } from '@/platform/nativeSecureStorage';
+import { nativeWebBrowser } from '@/platform/nativeWebView';
 
 import { systemClock } from './clock';
 import type { Adapters } from './Services';
@@ -14,4 +15,5 @@ export const nativeAdapters: Adapters = {
   map: nativeMap,
   network: nativeNetwork,
   secureStorage: nativeSecureStorage,
+  webBrowser: nativeWebBrowser,
 };

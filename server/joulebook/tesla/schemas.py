@@ -28,6 +28,7 @@ class TeslaAuthorizationResult(RequestBody):
 
 class TeslaAccountResponse(ApiModel):
     id: UUID
+    car_ids: list[UUID] = Field(description="The cars that are already linked through this Tesla account")
 
 
 class TeslaVehicle(ApiModel):
@@ -43,6 +44,7 @@ class TeslaVehicle(ApiModel):
 
 class TeslaVehicleList(ApiModel):
     items: list[TeslaVehicle]
+    max_car_count: int
 
 
 class LinkCarsRequest(RequestBody):

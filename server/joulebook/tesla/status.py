@@ -12,7 +12,7 @@ from joulebook.database import db
 from joulebook.services import get_settings
 from joulebook.tesla.linking import MAX_CAR_COUNT, fetch_candidates
 from joulebook.tesla.models import CarLink
-from joulebook.tesla.schemas import CarLinkList, CarLinkResponse, TeslaVehicle, TeslaVehicleList
+from joulebook.tesla.schemas import CarLinkList, CarLinkResponse, TeslaAccountResponse, TeslaVehicle, TeslaVehicleList
 from joulebook.tesla.sync import sync_account
 
 
@@ -29,6 +29,11 @@ def check_link(user: User, car: Car) -> CarLinkList:
     if link := db.session.get(CarLink, car.id):
         sync_account(link.account_id)
     return list_links(user)
+
+
+def describe_account(account_id: UUID) -> TeslaAccountResponse:
+    query = select(CarLink.car_id).where(CarLink.account_id == account_id, CarLink.status != "not_in_account")
+    return TeslaAccountResponse(id=account_id, car_ids=list(db.session.scalars(query)))
 
 
 def list_vehicles(user: User, account_id: UUID) -> TeslaVehicleList:
@@ -48,7 +53,8 @@ def list_vehicles(user: User, account_id: UUID) -> TeslaVehicleList:
                 pairing_url=_build_pairing_url(candidate.vin),
             )
             for candidate in candidates
-        ]
+        ],
+        max_car_count=MAX_CAR_COUNT,
     )
 
 
