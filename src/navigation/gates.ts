@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Account } from '@/api/account/api';
 import type { Car } from '@/api/cars/api';
 import type { Entitlement } from '@/api/subscription/api';
+import { LinkCarGate } from '@/screens/link/LinkCarScreen';
 
 /** A screen that replaces the tabs for as long as `isRequired` holds. */
 export interface Gate {
@@ -12,4 +13,4 @@ export interface Gate {
 }
 
 /** In the order of onboarding: the first required gate is shown. */
-export const gates: Gate[] = [];
+export const gates: Gate[] = [{ name: 'LinkCar', component: LinkCarGate, isRequired: (_, cars) => cars.length === 0 }];

@@ -1,6 +1,9 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { CarSettingsScreen } from '@/screens/link/CarSettingsScreen';
+import { LinkCarScreen } from '@/screens/link/LinkCarScreen';
+
 import type { DetailParamList, RootScreenProps } from './types';
 
 export interface DetailScreen<Name extends keyof DetailParamList> {
@@ -12,4 +15,7 @@ export interface DetailScreen<Name extends keyof DetailParamList> {
   isAvailableDuringGate?: boolean;
 }
 
-export const detailScreens: { [Name in keyof DetailParamList]: DetailScreen<Name> } = {};
+export const detailScreens: { [Name in keyof DetailParamList]: DetailScreen<Name> } = {
+  CarSettings: { component: CarSettingsScreen, path: 'cars/:carId' },
+  LinkCar: { component: LinkCarScreen, path: 'link-car' },
+};

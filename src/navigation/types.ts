@@ -21,8 +21,11 @@ export type SignedOutParamList = {
 };
 
 /** The screens of screens.ts, which open above the tabs. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export type DetailParamList = {};
+export type DetailParamList = {
+  CarSettings: { carId: string };
+  /** With `carId` it reconnects that car. */
+  LinkCar: { carId?: string } | undefined;
+};
 
 export type RootStackParamList = SignedOutParamList &
   DetailParamList & {

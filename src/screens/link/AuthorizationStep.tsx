@@ -47,7 +47,11 @@ export function AuthorizationStep({
   if (status === 'failed') {
     return (
       <Screen header={header}>
-        <ErrorState title={t('authorization.loadFailed')} message={t('authorization.checkConnection')} onRetry={onRetry} />
+        <ErrorState
+          title={t('authorization.loadFailed')}
+          message={t('authorization.checkConnection')}
+          onRetry={onRetry}
+        />
       </Screen>
     );
   }

@@ -66,7 +66,7 @@ test('shows the car as linked once the key is added', async () => {
 test('says what is erased before removing anything', async () => {
   const { api } = await renderCarSettings();
 
-  await pressButton('Remove car');
+  await pressButton(/Remove car/);
 
   expect(await screen.findByText(/trips, charging sessions, battery history and alerts are erased/)).toBeOnTheScreen();
   expect(api.getRequests('delete', '/cars/{car_id}')).toEqual([]);
@@ -77,7 +77,7 @@ test('removes the car and its local copy', async () => {
   const tripsKey = queryKeys.logbook(TEST_CAR_ID, 'trips');
   services.queryClient.setQueryData(tripsKey, []);
 
-  await pressButton('Remove car');
+  await pressButton(/Remove car/);
   await pressButton('Remove and erase');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
@@ -89,7 +89,7 @@ test('keeps the car when the removal fails', async () => {
   const { api, getCurrentRoute } = await renderCarSettings();
   api.fail('delete', '/cars/{car_id}', 'offline');
 
-  await pressButton('Remove car');
+  await pressButton(/Remove car/);
   await pressButton('Remove and erase');
 
   expect(await screen.findByText(/offline|connection/i)).toBeOnTheScreen();

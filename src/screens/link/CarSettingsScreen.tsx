@@ -24,7 +24,11 @@ export function CarSettingsScreen({ route, navigation }: RootScreenProps<'CarSet
   if (!car) {
     return (
       <Screen header={header}>
-        <EmptyState icon="car-sport-outline" title={t('settings.missing.title')} message={t('settings.missing.message')} />
+        <EmptyState
+          icon="car-sport-outline"
+          title={t('settings.missing.title')}
+          message={t('settings.missing.message')}
+        />
       </Screen>
     );
   }

@@ -56,7 +56,13 @@ export function IntroStep({
       />
       <MenuGroup>
         {GUARANTEES.map(({ key, icon, tone }) => (
-          <MenuRow key={key} icon={icon} tone={tone} title={t(`intro.${key}.title`)} subtitle={t(`intro.${key}.message`)} />
+          <MenuRow
+            key={key}
+            icon={icon}
+            tone={tone}
+            title={t(`intro.${key}.title`)}
+            subtitle={t(`intro.${key}.message`)}
+          />
         ))}
       </MenuGroup>
     </Screen>

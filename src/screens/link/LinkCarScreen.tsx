@@ -33,7 +33,13 @@ export function LinkCarGate(): ReactElement {
         <StepHeader step={ONBOARDING_STEP_COUNT} stepCount={ONBOARDING_STEP_COUNT} onBack={onBack} />
       )}
       introActions={
-        <Button compact variant="text" label={t('intro.signOut')} loading={signOut.isPending} onPress={signOut.mutate} />
+        <Button
+          compact
+          variant="text"
+          label={t('intro.signOut')}
+          loading={signOut.isPending}
+          onPress={signOut.mutate}
+        />
       }
     />
   );

@@ -91,7 +91,13 @@ function NumberedStep({ stepNumber, text }: { stepNumber: number; text: string }
 const styles = StyleSheet.create({
   steps: { gap: spacing.md },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stepNumber: { minWidth: 28, minHeight: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  stepNumber: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
   stepText: { flex: 1 },
   buttons: { gap: spacing.sm },
 });
