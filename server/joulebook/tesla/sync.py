@@ -78,7 +78,6 @@ def _sync_link(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: Fle
         stop_recording(link, "not_in_account")
         return
     link.car.is_recording = True
-    link.car.name = vehicle.display_name or link.car.name
 
 
 def _apply_config(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: FleetStatus) -> LinkStatus:

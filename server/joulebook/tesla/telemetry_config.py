@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from typing import Any, Literal
 
+from joulebook.telemetry.fields import FIELDS
 from joulebook.tesla.eligibility import MIN_FIRMWARE, Version
 from joulebook.tesla.settings import TeslaSettings
 
@@ -20,7 +21,6 @@ class FieldRule:
     # In the field's own unit: miles, mph, %, kW, kWh, °C, bar, and metres for Location.
     minimum_delta: float | None = None
     is_resent: bool = False
-    category: Category | None = None
     min_firmware: Version = MIN_FIRMWARE
 
 
@@ -48,17 +48,16 @@ FIELD_RULES: dict[str, FieldRule] = {
     "DriverSeatOccupied": ON_CHANGE,
     **dict.fromkeys(("FdWindow", "FpWindow", "RdWindow", "RpWindow"), ON_CHANGE),
     "LocatedAtHome": FieldRule(1, min_firmware=FIELD_OPTIONS_FIRMWARE),
+    "VehicleName": CONSTANT,
     "Trim": CONSTANT,
     "RightHandDrive": CONSTANT,
-    "Location": FieldRule(5, minimum_delta=10, category="location"),
-    "LocatedAtWork": FieldRule(1, category="location", min_firmware=FIELD_OPTIONS_FIRMWARE),
-    **dict.fromkeys(("DestinationName", "DestinationLocation"), FieldRule(30, category="location")),
-    **dict.fromkeys(
-        ("TpmsPressureFl", "TpmsPressureFr", "TpmsPressureRl", "TpmsPressureRr"), FieldRule(300, category="diagnostics")
-    ),
+    "Location": FieldRule(5, minimum_delta=10),
+    "LocatedAtWork": FieldRule(1, min_firmware=FIELD_OPTIONS_FIRMWARE),
+    **dict.fromkeys(("DestinationName", "DestinationLocation"), FieldRule(30)),
+    **dict.fromkeys(("TpmsPressureFl", "TpmsPressureFr", "TpmsPressureRl", "TpmsPressureRr"), FieldRule(300)),
     **dict.fromkeys(
         ("TpmsSoftWarnings", "TpmsHardWarnings", "Version", "SoftwareUpdateVersion"),
-        FieldRule(60, category="diagnostics"),
+        FieldRule(60),
     ),
 }
 
@@ -76,7 +75,7 @@ def build_telemetry_config(
         "fields": {
             name: _build_field_options(name, rule, firmware)
             for name, rule in FIELD_RULES.items()
-            if firmware >= rule.min_firmware and (rule.category is None or rule.category in categories)
+            if firmware >= rule.min_firmware and FIELDS[name].consent in {None, *categories}
         },
     }
     if firmware >= CLIENT_1_0_FIRMWARE:
