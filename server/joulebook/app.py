@@ -33,6 +33,7 @@ from joulebook.schedule import init_celery
 from joulebook.services import Services
 from joulebook.settings import Settings
 from joulebook.tariffs import routes as tariff_routes
+from joulebook.telemetry.commands import telemetry_commands
 from joulebook.tesla import routes as tesla_routes
 from joulebook.tesla.commands import tesla_commands
 from joulebook.trips import routes as trip_routes
@@ -125,5 +126,6 @@ def create_app(services: Services | None = None) -> JoulebookApp:
     app.cli.add_command(subscription_commands)
     app.cli.add_command(energy_mix_commands)
     app.cli.add_command(tesla_commands)
+    app.cli.add_command(telemetry_commands)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

@@ -11,9 +11,12 @@ from joulebook.alerts.tasks import deliver_alerts
 from joulebook.auth.tasks import purge_expired_credentials
 from joulebook.recompute.tasks import process_recompute_requests
 from joulebook.settings import Settings
+from joulebook.telemetry.tasks import PROCESSING_INTERVAL, process_telemetry, purge_telemetry
 from joulebook.tesla.tasks import dispatch_tesla_upkeep
 
 PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
+    (process_telemetry, PROCESSING_INTERVAL),
+    (purge_telemetry, timedelta(hours=1)),
     (process_recompute_requests, timedelta(seconds=1)),
     (purge_expired_credentials, timedelta(hours=1)),
     (erase_deleted_records, timedelta(seconds=30)),

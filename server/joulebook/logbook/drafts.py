@@ -72,6 +72,12 @@ class TripDraft(Struct, omit_defaults=True):
     points: SeriesTail = field(default_factory=SeriesTail)
 
     @property
+    def earliest_at(self) -> UnixTime:
+        """The earliest start of a trip that this one can still give rise to."""
+        can_split = self.end_at is None and not self.has_odometer_reading
+        return self.previous_contact.at if can_split and self.previous_contact else self.start_at
+
+    @property
     def distance_km(self) -> float:
         return self.odometer_distance_km or self.gps_distance_km
 

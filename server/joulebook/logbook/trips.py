@@ -1,9 +1,11 @@
 """When a trip starts and ends, and which readings belong to it."""
 
+from msgspec.structs import replace
+
 from joulebook.logbook.car_state import get_place, reports_driving
 from joulebook.logbook.drafts import LATE_READING_SECONDS, Contact, RouteCursor, TripDraft
 from joulebook.logbook.signals import Record, Signals, UnixTime
-from joulebook.logbook.state import Fold, LogbookState
+from joulebook.logbook.state import MIN_START_INTERVAL_SECONDS, Fold, LogbookState
 from joulebook.logbook.trip_route import track_motion
 
 PARK_TIMEOUT_SECONDS = 5 * 60
@@ -37,7 +39,9 @@ def update_trip(fold: Fold, record: Record, odometer_advance_km: float, previous
 
 
 def _start_trip(fold: Fold, at: UnixTime, previous_contact: Contact | None) -> TripDraft:
-    place = get_place(fold.state)
+    place, previous_trip = get_place(fold.state), fold.state.trip
+    if previous_contact and previous_trip and previous_contact.at <= previous_trip.start_at:
+        previous_contact = replace(previous_contact, at=previous_trip.start_at + MIN_START_INTERVAL_SECONDS)
     trip = TripDraft(
         start_at=at,
         start_place=place,

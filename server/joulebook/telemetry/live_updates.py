@@ -1,0 +1,24 @@
+"""Tells the owners' devices what a committed batch changed."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from joulebook.cars.snapshots import convert_state_to_snapshot
+from joulebook.live import emit_to_user
+from joulebook.telemetry.runs import CarRun
+
+
+def emit_live_updates(
+    runs: Sequence[CarRun], trip_car_ids: Collection[UUID], session_car_ids: Collection[UUID], now: datetime
+) -> None:
+    for run in runs:
+        car = run.car
+        snapshot = convert_state_to_snapshot(car, run.fold.state, run.logbook.town, now)
+        emit_to_user(car.user_id, "snapshot", {"carId": str(car.id), "snapshot": snapshot.model_dump(mode="json")})
+        changed = ["trips"] if car.id in trip_car_ids else []
+        if car.id in session_car_ids:
+            has_ended_session = any(session.status != "active" for session in run.fold.sessions)
+            changed += ["charges", "capacity"] if has_ended_session else ["charges"]
+        if changed:
+            emit_to_user(car.user_id, "logbook", {"carId": str(car.id), "changed": changed})

@@ -1,0 +1,139 @@
+"""Claims the cars that have new records or a timeout due, and updates their logbooks, many to a transaction."""
+
+import logging
+import traceback
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import or_, select, union, update
+from sqlalchemy.orm import contains_eager
+
+from joulebook.alerts.events import store_alert_events
+from joulebook.cars.models import Car
+from joulebook.database import db
+from joulebook.logbook.car_state import SLEEP_TIMEOUT_SECONDS
+from joulebook.logbook.fold import get_next_deadline
+from joulebook.logbook.signals import UnixTime
+from joulebook.logbook.state import encode_state
+from joulebook.logbook.vehicles import CarModel, get_nominal_capacity_kwh
+from joulebook.recompute.figures import update_derived_figures
+from joulebook.recompute.requests import request_recompute
+from joulebook.services import get_now
+from joulebook.telemetry.live_updates import emit_live_updates
+from joulebook.telemetry.models import CarLogbook, PendingRange
+from joulebook.telemetry.runs import CarRun, run_folds
+from joulebook.telemetry.session_rows import store_sessions
+from joulebook.telemetry.times import to_datetime
+from joulebook.telemetry.towns import find_town
+from joulebook.telemetry.trip_rows import store_trips
+
+MAX_BATCH_CAR_COUNT = 250
+RETRY_DELAY = timedelta(minutes=1)
+
+Claim = tuple[CarLogbook, Car]
+
+logger = logging.getLogger(__name__)
+
+
+def process_due_cars() -> None:
+    """Process batches until no car is due."""
+    while process_next_batch(timeout_delay=timedelta(0)):
+        pass
+
+
+def process_next_batch(timeout_delay: timedelta) -> bool:
+    """Return False when no car was due.
+
+    A car's timeouts wait for timeout_delay after its latest records. Behind a backlog they would otherwise end its
+    trip after every batch, and make the next batch late.
+    """
+    claims = _claim_cars(get_now())
+    car_ids = [car.id for _, car in claims]
+    try:
+        _process_batch(claims, timeout_delay)
+    except Exception as error:
+        db.session.rollback()
+        logger.warning("A batch of %d cars raised %s; processing them one by one", len(car_ids), type(error).__name__)
+        for car_id in car_ids:
+            _process_car_alone(car_id, timeout_delay)
+    return bool(claims)
+
+
+def _claim_cars(now: datetime, car_id: UUID | None = None) -> list[Claim]:
+    due_car_ids = union(select(PendingRange.car_id), select(CarLogbook.car_id).where(CarLogbook.due_at <= now))
+    statement = (
+        select(CarLogbook, Car)
+        .join(Car, Car.id == CarLogbook.car_id)
+        .join(Car.user)
+        .options(contains_eager(Car.user))
+        .where(CarLogbook.car_id == car_id if car_id else CarLogbook.car_id.in_(due_car_ids))
+        .where(or_(CarLogbook.retry_at.is_(None), CarLogbook.retry_at <= now))
+        .order_by(CarLogbook.processed_at.nulls_first())
+        .limit(MAX_BATCH_CAR_COUNT)
+        .with_for_update(skip_locked=True, key_share=True, of=CarLogbook)
+        .execution_options(populate_existing=True)
+    )
+    return [(logbook, car) for logbook, car in db.session.execute(statement)]
+
+
+def _process_car_alone(car_id: UUID, timeout_delay: timedelta) -> None:
+    """Isolate the car that failed a batch. Its records stay queued, and it is tried again after RETRY_DELAY."""
+    claims = _claim_cars(get_now(), car_id)
+    try:
+        _process_batch(claims, timeout_delay)
+    except Exception as error:
+        db.session.rollback()
+        # The exception's text can quote coordinates.
+        stack = "".join(traceback.format_tb(error.__traceback__))
+        logger.error("Processing car %s raised %s\n%s", car_id, type(error).__name__, stack)
+        db.session.execute(
+            update(CarLogbook).where(CarLogbook.car_id == car_id).values(retry_at=get_now() + RETRY_DELAY)
+        )
+        db.session.commit()
+
+
+def _process_batch(claims: Sequence[Claim], timeout_delay: timedelta) -> None:
+    now = get_now()
+    runs = run_folds(claims, now)
+    trips_since, sessions_since = store_trips(runs), store_sessions(runs)
+    alert_due_times = store_alert_events(runs, now)
+    for run in runs:
+        _update_car(run)
+        _update_logbook(run, alert_due_times[run.car.id], now, timeout_delay)
+    db.session.flush()
+    changed_since = {car_id: min(at, sessions_since.get(car_id, at)) for car_id, at in trips_since.items()}
+    update_derived_figures(sessions_since | changed_since)
+    db.session.commit()
+    emit_live_updates(runs, trips_since.keys(), sessions_since.keys(), now)
+
+
+def _update_car(run: CarRun) -> None:
+    car, signals, base_signals = run.car, run.fold.state.signals, run.base_state.signals
+    if signals.vehicle_name and signals.vehicle_name != base_signals.vehicle_name:
+        car.name = signals.vehicle_name
+    if signals.trim and signals.trim != car.trim:
+        car.trim = signals.trim
+        capacity_kwh = get_nominal_capacity_kwh(CarModel(car.model), car.model_year, car.trim)
+        if capacity_kwh != car.default_capacity_kwh:
+            car.default_capacity_kwh = capacity_kwh
+            request_recompute(car.user_id)
+
+
+def _update_logbook(run: CarRun, alert_due_at: UnixTime | None, now: datetime, timeout_delay: timedelta) -> None:
+    logbook, state = run.logbook, run.fold.state
+    logbook.encoded_state = encode_state(state)
+    logbook.town = find_town(state.signals.position)
+    logbook.processed_at, logbook.retry_at = now, None
+
+    # Falling asleep changes no state, but clients are told and a checkpoint is taken.
+    sleep_at = (state.last_record_at or 0) + SLEEP_TIMEOUT_SECONDS
+    due_times = [get_next_deadline(state), alert_due_at, sleep_at if sleep_at > run.horizon else None]
+    due_at = min(filter(None, due_times), default=None)
+    logbook.due_at = None if due_at is None else max(_round_up(due_at), now + timeout_delay)
+
+
+def _round_up(time: UnixTime) -> datetime:
+    """Return a datetime that is not before time, so that a car is never claimed just short of its timeout."""
+    rounded = to_datetime(time)
+    return rounded if rounded.timestamp() >= time else rounded + timedelta.resolution

@@ -1,0 +1,77 @@
+"""What storing trips and storing sessions have in common."""
+
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+import msgspec
+from sqlalchemy import JSON, DateTime, Row, Text, Uuid, cast, column, delete, func, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import QueryableAttribute
+
+from joulebook.charges.models import ChargeSession
+from joulebook.database import db
+from joulebook.logbook.drafts import SeriesTail
+from joulebook.logbook.matching import Span
+from joulebook.logbook.series import SeriesRow, decompress_rows
+from joulebook.logbook.signals import UnixTime
+from joulebook.trips.models import Trip
+
+LogbookModel = type[Trip] | type[ChargeSession]
+StoredRow = Row[*tuple[Any, ...]]
+
+
+def lock_rows_since(
+    model: LogbookModel, since_by_car: Mapping[UUID, datetime], *columns: QueryableAttribute[Any]
+) -> defaultdict[UUID, list[StoredRow]]:
+    """Return each car's rows that start at or after its time, locked against the user's edits."""
+    rows_by_car: defaultdict[UUID, list[StoredRow]] = defaultdict(list)
+    encoded_scopes = msgspec.json.encode([{"car_id": car_id, "since": at} for car_id, at in since_by_car.items()])
+    scopes = (
+        func.json_to_recordset(cast(literal(encoded_scopes.decode(), Text), JSON))
+        .table_valued(column("car_id", Uuid), column("since", DateTime(timezone=True)))
+        .render_derived(with_types=True)
+    )
+    # LATERAL makes this one index lookup per car, whatever the planner's statistics.
+    rows = (
+        select(model.id, model.car_id, model.start_at, model.end_at, *columns)
+        .where(model.car_id == scopes.c.car_id, model.start_at >= scopes.c.since)
+        .order_by(model.start_at)
+        .with_for_update(key_share=True)
+        .correlate(scopes)
+        .lateral()
+    )
+    for row in db.session.execute(select(rows).select_from(scopes).join(rows, literal(True))):
+        rows_by_car[row.car_id].append(row)
+    return rows_by_car
+
+
+def build_row_spans(rows: Sequence[StoredRow], open_end_at: UnixTime) -> list[Span]:
+    return [Span(row.start_at.timestamp(), row.end_at.timestamp() if row.end_at else open_end_at) for row in rows]
+
+
+def join_series(encoded_parts: Sequence[bytes | None], tail: SeriesTail) -> list[SeriesRow]:
+    """Return the stored rows before tail.first_index, followed by those of tail."""
+    stored_rows = [row for part in encoded_parts for row in decompress_rows(part)] if tail.first_index else []
+    return stored_rows[: tail.first_index] + tail.rows
+
+
+def upsert_rows(model: LogbookModel, rows: list[dict[str, Any]]) -> None:
+    """Write the columns that rows name, which must be the same in each."""
+    if rows:
+        statement = insert(model)
+        updated_columns = {name: statement.excluded[name] for name in rows[0].keys() - {"id", "car_id"}}
+        db.session.connection().execute(
+            statement.on_conflict_do_update(index_elements=["id"], set_=updated_columns), rows
+        )
+
+
+def delete_rows(model: LogbookModel, row_ids: Collection[UUID]) -> None:
+    if row_ids:
+        db.session.execute(delete(model).where(model.id.in_(row_ids)))
+
+
+def round_optional(value: float | None, decimals: int) -> float | None:
+    return None if value is None else round(value, decimals)

@@ -1,0 +1,140 @@
+"""Loads what the fold needs for a batch of cars, runs it, and stores the new states."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+import msgspec
+from sqlalchemy import BigInteger, any_, delete, insert, literal, select, text
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from joulebook.accounts.models import User
+from joulebook.cars.models import Car
+from joulebook.database import db
+from joulebook.logbook.fold import advance_time, apply_records
+from joulebook.logbook.geo import build_position
+from joulebook.logbook.signals import Record, UnixTime
+from joulebook.logbook.state import Fold, FoldSettings, LogbookState, decode_state
+from joulebook.telemetry.models import CarLogbook, Checkpoint, PendingRange
+from joulebook.telemetry.times import to_datetime
+
+# Bounds the memory and the duration of a transaction. One car's records are never split.
+MAX_BATCH_RECORD_COUNT = 50_000
+
+SELECT_RECORDS = text("""
+    SELECT car_id, (
+        SELECT json_agg(json_build_object('at', extract(epoch FROM created_at), 'signals', signals) ORDER BY created_at)
+        FROM telemetry_records AS record
+        WHERE record.car_id = bounds.car_id AND created_at > after_at AND created_at <= last_at
+    )::text
+    FROM json_to_recordset(CAST(:bounds AS json)) AS bounds(car_id uuid, after_at timestamptz, last_at timestamptz)
+""")
+
+_records_decoder = msgspec.json.Decoder(list[Record])
+
+
+@dataclass
+class CarRun:
+    car: Car
+    logbook: CarLogbook
+    fold: Fold
+    # The fold's state before this run: the stored one, or the checkpoint of a refold.
+    base_state: LogbookState
+    is_refold: bool
+    # The clock of the stored state, up to which the stored rows are complete.
+    stored_clock: UnixTime
+    # The time of the newest record to fold, or None when only timeouts are due.
+    last_pending_at: UnixTime | None
+    # The time up to which the fold is complete.
+    horizon: UnixTime = 0
+
+
+def run_folds(claims: Sequence[tuple[CarLogbook, Car]], now: datetime) -> list[CarRun]:
+    """Fold the pending records of the claimed cars. Cars beyond MAX_BATCH_RECORD_COUNT are left for the next batch."""
+    ranges_by_car = _take_pending_ranges([car.id for _, car in claims])
+    runs = [_prepare_run(car, logbook, ranges_by_car[car.id]) for logbook, car in claims if car.id in ranges_by_car]
+    records_by_car = _load_records(runs)
+    for run in runs:
+        apply_records(run.fold, records_by_car.get(run.car.id, ()))
+        # A car with new records may have more on their way, so its timeouts wait for a run of their own.
+        run.horizon = run.fold.state.clock if run.last_pending_at else max(run.fold.state.clock, now.timestamp())
+        advance_time(run.fold, run.horizon)
+
+    checkpoints = [
+        {"car_id": run.car.id, "at": to_datetime(at), "encoded_state": encoded_state}
+        for run in runs
+        for at, encoded_state in run.fold.checkpoints.items()
+    ]
+    if checkpoints:
+        db.session.execute(insert(Checkpoint), checkpoints)
+    return runs
+
+
+def _take_pending_ranges(car_ids: list[UUID]) -> dict[UUID, list[tuple[datetime, datetime]]]:
+    """Dequeue the first and last record times of as many cars as fit into a batch."""
+    rows_by_car = defaultdict(list)
+    for row in db.session.execute(select(*PendingRange.__table__.columns).where(PendingRange.car_id.in_(car_ids))):
+        rows_by_car[row.car_id].append(row)
+    ranges_by_car, range_ids, record_count = {}, [], 0
+    for car_id in car_ids:
+        if record_count >= MAX_BATCH_RECORD_COUNT:
+            break
+        rows = rows_by_car[car_id]
+        ranges_by_car[car_id] = [(row.first_at, row.last_at) for row in rows if row.record_count]
+        range_ids += [row.id for row in rows]
+        record_count += sum(row.record_count for row in rows)
+    if range_ids:
+        is_taken = PendingRange.id == any_(literal(range_ids, ARRAY(BigInteger)))
+        db.session.execute(delete(PendingRange).where(is_taken).execution_options(synchronize_session=False))
+    return ranges_by_car
+
+
+def _prepare_run(car: Car, logbook: CarLogbook, ranges: list[tuple[datetime, datetime]]) -> CarRun:
+    encoded_state, is_refold, last_pending_at = logbook.encoded_state, False, None
+    base_state = decode_state(encoded_state)
+    stored_clock = base_state.clock
+    if ranges:
+        first_at = min(first_at for first_at, _ in ranges)
+        last_pending_at = max(max(last_at for _, last_at in ranges).timestamp(), base_state.last_record_at or 0)
+        is_refold = first_at.timestamp() <= stored_clock
+        if is_refold:
+            encoded_state = _rewind_to_checkpoint(logbook, first_at)
+            base_state = decode_state(encoded_state)
+    fold = Fold(decode_state(encoded_state), _build_fold_settings(car.user))
+    return CarRun(car, logbook, fold, base_state, is_refold, stored_clock, last_pending_at)
+
+
+def _rewind_to_checkpoint(logbook: CarLogbook, late_at: datetime) -> bytes | None:
+    """Delete the checkpoints that late_at outdates, and return the newest other one. None means the empty state."""
+    is_outdated = Checkpoint.at >= late_at
+    if logbook.purged_until:
+        # A purge can overtake a record that was accepted just before it.
+        is_outdated &= Checkpoint.at > logbook.purged_until
+    is_of_car = Checkpoint.car_id == logbook.car_id
+    db.session.execute(delete(Checkpoint).where(is_of_car, is_outdated))
+    return db.session.scalar(select(Checkpoint.encoded_state).where(is_of_car).order_by(Checkpoint.at.desc()).limit(1))
+
+
+def _build_fold_settings(user: User) -> FoldSettings:
+    return FoldSettings(
+        user.zone_info, build_position(user.home_lat, user.home_lon), user.low_soc_pct, user.low_tire_bar
+    )
+
+
+def _load_records(runs: list[CarRun]) -> dict[UUID, list[Record]]:
+    """Stop at each run's dequeued ranges. A newer record would look late when its own range is dequeued."""
+    bounds = [
+        {
+            "car_id": run.car.id,
+            "after_at": to_datetime(run.base_state.last_record_at or 0),
+            "last_at": to_datetime(run.last_pending_at),
+        }
+        for run in runs
+        if run.last_pending_at
+    ]
+    if not bounds:
+        return {}
+    rows = db.session.execute(SELECT_RECORDS, {"bounds": msgspec.json.encode(bounds).decode()})
+    return {car_id: _records_decoder.decode(records) for car_id, records in rows if records}

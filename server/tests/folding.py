@@ -1,0 +1,38 @@
+"""Runs a simulator's records through the decoder and the pure fold, with no database."""
+
+import json
+from zoneinfo import ZoneInfo
+
+import msgspec
+
+from dev.simulator import DEFAULT_HOME
+from joulebook.logbook.fold import advance_time, apply_records
+from joulebook.logbook.geo import Position
+from joulebook.logbook.signals import Record, Signals
+from joulebook.logbook.state import Fold, FoldSettings, LogbookState
+from joulebook.telemetry.decoder import decode_message
+
+FOLD_SETTINGS = FoldSettings(ZoneInfo("Europe/Berlin"), Position(*DEFAULT_HOME), low_soc_pct=20, low_tire_bar=2.6)
+
+
+def encode_messages(records):
+    return [json.dumps(record).encode() for record in records]
+
+
+def decode_records(records):
+    messages = map(decode_message, encode_messages(records))
+    return [Record(message.created_at.timestamp(), msgspec.convert(message.signals, Signals)) for message in messages]
+
+
+def remove_fields(records, *field_names):
+    return [
+        {**record, "data": [item for item in record["data"] if item["key"] not in field_names]} for record in records
+    ]
+
+
+def build_logbook(simulator, *, without=()):
+    """Return the fold at the simulator's time, as if the car never sent the fields in without."""
+    fold = Fold(LogbookState(), FOLD_SETTINGS)
+    apply_records(fold, decode_records(remove_fields(simulator.records, *without)))
+    advance_time(fold, simulator.now.timestamp())
+    return fold
