@@ -6,7 +6,7 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 
-from joulebook.accounts.tasks import erase_deleted_records
+from joulebook.accounts.tasks import erase_deleted_records, erase_withdrawn_data
 from joulebook.alerts.tasks import deliver_alerts
 from joulebook.auth.tasks import purge_expired_credentials
 from joulebook.recompute.tasks import process_recompute_requests
@@ -19,6 +19,7 @@ PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
     (purge_telemetry, timedelta(hours=1)),
     (process_recompute_requests, timedelta(seconds=1)),
     (purge_expired_credentials, timedelta(hours=1)),
+    (erase_withdrawn_data, timedelta(seconds=2)),
     (erase_deleted_records, timedelta(seconds=30)),
     (deliver_alerts, timedelta(seconds=5)),
     (dispatch_tesla_upkeep, timedelta(seconds=5)),

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from joulebook.billing.models import Subscription
-from joulebook.database import Base, UuidPrimaryKey
+from joulebook.database import Base, UserForeignKey, UuidPrimaryKey
 
 DistanceUnit = Literal["km", "mi"]
 TemperatureUnit = Literal["C", "F"]
@@ -51,3 +51,13 @@ class User(Base):
     @property
     def zone_info(self) -> ZoneInfo:
         return ZoneInfo(self.timezone)
+
+
+class ErasureRequest(Base):
+    """A withdrawn consent category whose data has yet to be erased."""
+
+    __tablename__ = "erasure_requests"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserForeignKey] = mapped_column(index=True)
+    category: Mapped[ConsentCategory]

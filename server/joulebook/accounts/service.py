@@ -1,8 +1,11 @@
-from joulebook.accounts.models import User
+from joulebook.accounts.models import ErasureRequest, User
 from joulebook.accounts.schemas import Account, AccountUpdate, Consent, ConsentUpdate, HomeLocation, Units
 from joulebook.api.errors import ApiError
 from joulebook.database import db
 from joulebook.services import get_now
+from joulebook.recompute.requests import request_recompute
+from joulebook.telemetry.scheduling import request_processing
+from joulebook.tesla.service import request_telemetry_sync
 
 
 def build_account(user: User) -> Account:
@@ -30,6 +33,8 @@ def build_consent(user: User) -> Consent:
 
 
 def apply_account_update(user: User, update: AccountUpdate) -> None:
+    db.session.refresh(user, with_for_update={"key_share": True})
+    previous_inputs = get_logbook_inputs(user)
     if update.units:
         user.distance_unit = update.units.distance
         user.temperature_unit = update.units.temp
@@ -42,11 +47,24 @@ def apply_account_update(user: User, update: AccountUpdate) -> None:
         apply_consent_update(user, update.consent)
     if "home" in update.model_fields_set:
         set_home(user, update.home)
+    if get_logbook_inputs(user) != previous_inputs:
+        request_recompute(user.id)
+        request_processing(user.id)
     db.session.commit()
 
 
+def get_logbook_inputs(user: User) -> tuple[object, ...]:
+    """Return the settings on which costs, capacity estimates and alert conditions depend."""
+    return user.timezone, user.home_lat, user.home_lon, user.has_diagnostics_consent
+
+
 def apply_consent_update(user: User, update: ConsentUpdate) -> None:
-    consent = build_consent(user).model_copy(update=update.model_dump(exclude_none=True))
+    previous_consent = build_consent(user)
+    consent = previous_consent.model_copy(update=update.model_dump(exclude_none=True))
+    for category, was_given in previous_consent:
+        if was_given and not getattr(consent, category):
+            db.session.add(ErasureRequest(user_id=user.id, category=category))
+    request_telemetry_sync(user.id)
     user.has_location_consent = consent.location
     user.has_trips_consent = consent.trips
     user.has_diagnostics_consent = consent.diagnostics

@@ -1,9 +1,11 @@
 from celery import shared_task
 from sqlalchemy import delete, select
 
-from joulebook.accounts.models import User
+from joulebook.accounts.models import ErasureRequest, User
 from joulebook.cars.models import Car
 from joulebook.database import db
+from joulebook.recompute.requests import request_recompute
+from joulebook.telemetry.erasure import erase_consent_category
 
 
 @shared_task
@@ -14,3 +16,14 @@ def erase_deleted_records() -> None:
         db.session.commit()
     db.session.execute(delete(User).where(User.email.is_(None)))
     db.session.commit()
+
+
+@shared_task
+def erase_withdrawn_data() -> None:
+    statement = select(ErasureRequest).limit(1).with_for_update(skip_locked=True)
+    while erasure := db.session.scalar(statement):
+        erase_consent_category(erasure.user_id, erasure.category)
+        # The recompute ends with a live event, on which the user's devices drop their copies.
+        request_recompute(erasure.user_id)
+        db.session.delete(erasure)
+        db.session.commit()

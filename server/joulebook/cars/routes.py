@@ -1,7 +1,8 @@
 from joulebook.api.blueprints import create_signed_in_blueprint
 from joulebook.auth.sessions import get_current_user
-from joulebook.cars.schemas import CarList, CarResponse
+from joulebook.cars.schemas import CarList, CarPath, CarResponse, CarUpdate
 from joulebook.cars.service import list_user_cars
+from joulebook.cars.capacity import set_capacity_override
 
 blueprint = create_signed_in_blueprint("cars")
 
@@ -10,3 +11,9 @@ blueprint = create_signed_in_blueprint("cars")
 def list_cars() -> CarList:
     """List the user's cars in the order they were linked."""
     return CarList(items=[CarResponse.model_validate(car) for car in list_user_cars(get_current_user())])
+
+
+@blueprint.patch("/cars/<uuid:car_id>", responses={200: CarResponse})
+def update_car(path: CarPath, body: CarUpdate) -> CarResponse:
+    """Correct the capacity when new. Trip energies are recomputed in the background."""
+    return CarResponse.model_validate(set_capacity_override(get_current_user(), path.car_id, body.capacity_override_kwh))

@@ -6,8 +6,11 @@ from sqlalchemy.orm import undefer
 
 from joulebook.accounts.models import User
 from joulebook.api.pagination import iterate_rows
-from joulebook.exports.schemas import TripExportQuery
-from joulebook.exports.trip_csv import stream_trip_csv
+from joulebook.exports.schemas import AccountExportRequest, TripExportQuery
+from joulebook.exports.trip_csv import TRIP_HEADER, build_trip_rows
+from joulebook.exports.csv_format import stream_csv
+from joulebook.exports.tables import list_account_tables
+from joulebook.exports.account_formats import stream_account_json, stream_account_zip
 from joulebook.exports.trip_gpx import stream_trip_gpx
 from joulebook.services import get_now
 from joulebook.trips.models import Trip
@@ -21,11 +24,18 @@ def build_trip_export(user: User, query: TripExportQuery) -> Response:
     if query.trip_id:
         statement = statement.where(Trip.id == get_user_trip(user, query.trip_id).id)
     if query.format == "csv":
-        chunks = stream_trip_csv(user, iterate_rows(statement, Trip.start_at, Trip.id))
+        chunks = stream_csv(TRIP_HEADER, build_trip_rows(user, iterate_rows(statement, Trip.start_at, Trip.id)))
     else:
         statement = statement.options(undefer(Trip.encoded_points))
         chunks = stream_trip_gpx(user, iterate_rows(statement, Trip.start_at, Trip.id))
     return build_download(user, "trips", query.format, chunks)
+
+
+def build_account_export(user: User, request: AccountExportRequest) -> Response:
+    tables = list_account_tables(user)
+    if request.format == "json":
+        return build_download(user, "export", "json", stream_account_json(tables, get_now()))
+    return build_download(user, "export", "zip", stream_account_zip(tables))
 
 
 def build_download(user: User, name: str, extension: str, chunks: Iterator[str] | Iterator[bytes]) -> Response:

@@ -1,7 +1,7 @@
 from collections.abc import Iterable, Iterator
 
 from joulebook.accounts.models import User
-from joulebook.exports.csv_format import Cell, stream_csv
+from joulebook.exports.csv_format import Cell
 from joulebook.trips.models import Trip
 from joulebook.trips.responses import build_trip_figures
 from joulebook.trips.schemas import TripFigures
@@ -44,10 +44,10 @@ def build_trip_row(user: User, trip: TripFigures) -> list[Cell]:
         trip.start_lon,
         trip.end_lat,
         trip.end_lon,
-        str(trip.id),
-        str(trip.car_id),
+        trip.id,
+        trip.car_id,
     ]
 
 
-def stream_trip_csv(user: User, trips: Iterable[Trip]) -> Iterator[str]:
-    return stream_csv(TRIP_HEADER, (build_trip_row(user, build_trip_figures(user, trip)) for trip in trips))
+def build_trip_rows(user: User, trips: Iterable[Trip]) -> Iterator[list[Cell]]:
+    return (build_trip_row(user, build_trip_figures(user, trip)) for trip in trips)
