@@ -2,8 +2,8 @@ from joulebook.accounts.models import ErasureRequest, User
 from joulebook.accounts.schemas import Account, AccountUpdate, Consent, ConsentUpdate, HomeLocation, Units
 from joulebook.api.errors import ApiError
 from joulebook.database import db
-from joulebook.services import get_now
 from joulebook.recompute.requests import request_recompute
+from joulebook.services import get_now
 from joulebook.telemetry.scheduling import request_processing
 from joulebook.tesla.service import request_telemetry_sync
 

@@ -1,8 +1,8 @@
 from joulebook.api.blueprints import create_signed_in_blueprint
 from joulebook.auth.sessions import get_current_user
+from joulebook.cars.capacity import set_capacity_override
 from joulebook.cars.schemas import CarList, CarPath, CarResponse, CarUpdate
 from joulebook.cars.service import list_user_cars
-from joulebook.cars.capacity import set_capacity_override
 
 blueprint = create_signed_in_blueprint("cars")
 
@@ -16,4 +16,6 @@ def list_cars() -> CarList:
 @blueprint.patch("/cars/<uuid:car_id>", responses={200: CarResponse})
 def update_car(path: CarPath, body: CarUpdate) -> CarResponse:
     """Correct the capacity when new. Trip energies are recomputed in the background."""
-    return CarResponse.model_validate(set_capacity_override(get_current_user(), path.car_id, body.capacity_override_kwh))
+    return CarResponse.model_validate(
+        set_capacity_override(get_current_user(), path.car_id, body.capacity_override_kwh)
+    )

@@ -6,11 +6,11 @@ from sqlalchemy.orm import undefer
 
 from joulebook.accounts.models import User
 from joulebook.api.pagination import iterate_rows
-from joulebook.exports.schemas import AccountExportRequest, TripExportQuery
-from joulebook.exports.trip_csv import TRIP_HEADER, build_trip_rows
-from joulebook.exports.csv_format import stream_csv
-from joulebook.exports.tables import list_account_tables
 from joulebook.exports.account_formats import stream_account_json, stream_account_zip
+from joulebook.exports.csv_format import stream_csv
+from joulebook.exports.schemas import AccountExportRequest, TripExportQuery
+from joulebook.exports.tables import list_account_tables
+from joulebook.exports.trip_csv import TRIP_HEADER, build_trip_rows
 from joulebook.exports.trip_gpx import stream_trip_gpx
 from joulebook.services import get_now
 from joulebook.trips.models import Trip

@@ -93,7 +93,9 @@ def build_large_table(
 ) -> Table:
     model: Any = time_column.class_
     statements = (select(model).where(model.car_id == car_id) for car_id in car_ids)
-    return build_table(name, model, (row for query in statements for row in iterate_rows(query, time_column, id_column)))
+    return build_table(
+        name, model, (row for query in statements for row in iterate_rows(query, time_column, id_column))
+    )
 
 
 def iterate_snapshots(cars: Sequence[Car]) -> Iterator[Sequence[Cell]]:

@@ -105,6 +105,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_cars_user_id"), "cars", ["user_id"], unique=False)
     op.create_index("uq_cars_recording_vin", "cars", ["vin"], unique=True, postgresql_where=sa.text("is_recording"))
     op.create_table(
+        "erasure_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("location", "trips", "diagnostics", "usage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_erasure_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_erasure_requests")),
+    )
+    op.create_index(op.f("ix_erasure_requests_user_id"), "erasure_requests", ["user_id"], unique=False)
+    op.create_table(
         "subscriptions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("plan", sa.Enum("monthly", "yearly", native_enum=False, length=32), nullable=False),
@@ -442,6 +457,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tariffs_user_id"), table_name="tariffs")
     op.drop_table("tariffs")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_erasure_requests_user_id"), table_name="erasure_requests")
+    op.drop_table("erasure_requests")
     op.drop_index("uq_cars_recording_vin", table_name="cars", postgresql_where=sa.text("is_recording"))
     op.drop_index(op.f("ix_cars_user_id"), table_name="cars")
     op.drop_table("cars")
