@@ -26,9 +26,13 @@ const config: ExpoConfig = {
       backgroundColor: '#7C3AED',
     },
   },
+  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
   plugins: [
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 120, backgroundColor: '#0B0F1A' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    'expo-background-task',
+    './plugins/withAndroidShortcuts',
+    './plugins/withCarWidgets',
     'expo-font',
     'expo-localization',
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],

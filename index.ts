@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { defineBackgroundRefresh } from '@/services/backgroundRefresh';
 import { createServices } from '@/services/createServices';
 import { nativeAdapters } from '@/services/nativeAdapters';
 
@@ -12,4 +13,5 @@ if (!apiUrl) {
 
 const services = createServices(nativeAdapters, apiUrl);
 
+defineBackgroundRefresh(services);
 registerRootComponent(() => createElement(App, { services }));

@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { getSessionToken } from '@/services/session';
+import { getSessionToken } from '@/services/sessionToken';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { createMemoryApi } from '@dev/api';
 import { addAccountRoutes } from '@dev/api/fixtures/account';

@@ -4,6 +4,7 @@ import { addCarRoutes } from './fixtures/cars';
 import { addSubscriptionRoutes } from './fixtures/subscription';
 import { addSnapshotRoutes } from './fixtures/snapshots';
 import { addTeslaRoutes } from './fixtures/tesla';
+import { addCheckRoutes } from './fixtures/checks';
 import { MemoryApi } from './memoryApi';
 
 export { HttpFailure, type MemoryApi } from './memoryApi';
@@ -17,5 +18,6 @@ export function createMemoryApi(): MemoryApi {
   addSubscriptionRoutes(api);
   addSnapshotRoutes(api);
   addTeslaRoutes(api);
+  addCheckRoutes(api);
   return api;
 }

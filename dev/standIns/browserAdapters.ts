@@ -1,18 +1,24 @@
+import { nativeSpeech } from '@/platform/nativeSpeech';
 import { type Adapters, systemClock } from '@/services';
 
 import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
 import { browserSecureStorage } from './browserSecureStorage';
 import { iframeWebBrowser } from './iframeWebBrowser';
+import { FakeBackgroundTask } from './FakeBackgroundTask';
+import { createMemorySurfaces } from './memorySurfaces';
 import { TypedDateTimePicker } from './TypedDateTimePicker';
 import { svgMap } from './svgMap';
 
 export const browserAdapters: Adapters = {
+  backgroundTask: new FakeBackgroundTask(),
   clock: systemClock,
+  externalSurfaces: createMemorySurfaces(),
   DateTimePicker: TypedDateTimePicker,
   files: browserFiles,
   map: svgMap,
   network: browserNetwork,
   secureStorage: browserSecureStorage,
   webBrowser: iframeWebBrowser,
+  speech: nativeSpeech,
 };

@@ -4,11 +4,14 @@ import { createServices } from '@/services/createServices';
 import { createMemoryApi } from '../api';
 import { TEST_NOW } from '../api/fixtures/time';
 import type { MemoryApi } from '../api/memoryApi';
+import { FakeBackgroundTask } from '../standIns/FakeBackgroundTask';
 import { FakeFiles } from '../standIns/FakeFiles';
 import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
 import { FakeNetwork } from '../standIns/FakeNetwork';
 import { FakeWebBrowser } from '../standIns/FakeWebBrowser';
+import { FakeSpeech } from '../standIns/FakeSpeech';
 import { createMemorySecureStorage } from '../standIns/memorySecureStorage';
+import { createMemorySurfaces } from '../standIns/memorySurfaces';
 import { TypedDateTimePicker } from '../standIns/TypedDateTimePicker';
 import { svgMap } from '../standIns/svgMap';
 
@@ -26,13 +29,16 @@ export interface TestServices {
 
 function createTestAdapters(): Adapters {
   return {
+    backgroundTask: new FakeBackgroundTask(),
     clock: createFixedClock(TEST_NOW),
+    externalSurfaces: createMemorySurfaces(),
     DateTimePicker: TypedDateTimePicker,
     files: new FakeFiles(),
     map: svgMap,
     network: new FakeNetwork(),
     secureStorage: createMemorySecureStorage(),
     webBrowser: new FakeWebBrowser(),
+    speech: new FakeSpeech(),
   };
 }
 

@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 
 import { App } from '@/App';
-import { SESSION_TOKEN_KEY } from '@/services/session';
+import { SESSION_TOKEN_KEY } from '@/services/sessionToken';
 
 import { TEST_TOKEN } from '../api/fixtures/auth';
 import { createTestServices, type TestServices, type TestServicesOptions } from './createTestServices';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { useCheckRequestStore } from '@/store/checkRequest';
 import { useConnectionStore } from '@/store/connection';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { useSessionStore } from '@/store/session';
@@ -9,6 +10,7 @@ import { useThemeStore } from '@/store/theme';
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
+  useCheckRequestStore.setState(useCheckRequestStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useSelectedCarStore.setState(useSelectedCarStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());

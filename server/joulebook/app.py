@@ -22,6 +22,7 @@ from joulebook.billing.commands import subscription_commands
 from joulebook.cars import routes as car_routes
 from joulebook.cars import snapshot_routes
 from joulebook.charges import routes as charge_routes
+from joulebook.checks import routes as check_routes
 from joulebook.clock import SystemClock
 from joulebook.database import build_engine_url, db
 from joulebook.exports import routes as export_routes
@@ -54,6 +55,7 @@ BLUEPRINTS = [
     export_routes.blueprint,
     car_routes.blueprint,
     snapshot_routes.blueprint,
+    check_routes.blueprint,
     tesla_routes.linking_blueprint,
     tesla_routes.links_blueprint,
     tesla_routes.partner_blueprint,

@@ -1,6 +1,7 @@
 import { type AccountApi, createAccountApi } from './account/api';
 import { type AuthApi, createAuthApi } from './auth/api';
 import { type CarsApi, createCarsApi } from './cars/api';
+import { type ChecksApi, createChecksApi } from './checks/api';
 import type { HttpClient } from './http/client';
 import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
 import { createTeslaApi, type TeslaApi } from './tesla/api';
@@ -11,6 +12,7 @@ export interface LogbookApi {
   cars: CarsApi;
   subscription: SubscriptionApi;
   tesla: TeslaApi;
+  checks: ChecksApi;
 }
 
 export function createLogbookApi(http: HttpClient): LogbookApi {
@@ -20,5 +22,6 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
     cars: createCarsApi(http),
     subscription: createSubscriptionApi(http),
     tesla: createTeslaApi(http),
+    checks: createChecksApi(http),
   };
 }

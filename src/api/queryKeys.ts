@@ -3,6 +3,7 @@ export type LogbookTopic = 'trips' | 'charges' | 'capacity' | 'insights';
 export const queryKeys = {
   account: ['account'],
   cars: ['cars'],
+  checks: ['checks'],
   subscription: ['subscription'],
   snapshots: ['snapshot'],
   snapshot: (carId: string | undefined) => ['snapshot', carId],

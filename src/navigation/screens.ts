@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import { CarSettingsScreen } from '@/screens/link/CarSettingsScreen';
 import { LinkCarScreen } from '@/screens/link/LinkCarScreen';
+import { VoiceShortcutsScreen } from '@/screens/checks/VoiceShortcutsScreen';
 
 import type { DetailParamList, RootScreenProps } from './types';
 
@@ -18,4 +19,5 @@ export interface DetailScreen<Name extends keyof DetailParamList> {
 export const detailScreens: { [Name in keyof DetailParamList]: DetailScreen<Name> } = {
   CarSettings: { component: CarSettingsScreen, path: 'cars/:carId' },
   LinkCar: { component: LinkCarScreen, path: 'link-car' },
+  VoiceShortcuts: { component: VoiceShortcutsScreen, path: 'settings/voice' },
 };

@@ -25,6 +25,7 @@ export type DetailParamList = {
   CarSettings: { carId: string };
   /** With `carId` it reconnects that car. */
   LinkCar: { carId?: string } | undefined;
+  VoiceShortcuts: undefined;
 };
 
 export type RootStackParamList = SignedOutParamList &

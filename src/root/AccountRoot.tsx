@@ -5,8 +5,11 @@ import { linking } from '@/navigation/linking';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { SignedInNavigator } from '@/navigation/SignedInNavigator';
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
+import { useCheckLinks } from '@/screens/checks/checkLinks';
+import { CheckSheet } from '@/screens/checks/CheckSheet';
 import { useIsOffline } from '@/store/connection';
 import { useSessionStore } from '@/store/session';
+import { useExternalCacheSync } from '@/widgets/useExternalCacheSync';
 
 import { BannerFrame } from './BannerFrame';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -18,6 +21,7 @@ import { useNetworkStatus } from './useNetworkStatus';
 export function AccountRoot(): ReactElement {
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
   useNetworkStatus();
+  useCheckLinks();
   return (
     <ErrorBoundary>
       {isSignedIn ? (
@@ -25,6 +29,7 @@ export function AccountRoot(): ReactElement {
       ) : (
         <NavigationRoot>
           <SignedOutNavigator />
+          <CheckSheet isSignedOut />
         </NavigationRoot>
       )}
     </ErrorBoundary>
@@ -35,12 +40,14 @@ export function AccountRoot(): ReactElement {
 function SignedInRoot(): ReactElement {
   const isOffline = useIsOffline();
   useLiveUpdates();
+  useExternalCacheSync();
   useDeviceDefaults();
   return (
     <NavigationRoot linking={linking}>
       <BannerFrame banner={isOffline ? <OfflineBanner /> : null}>
         <SignedInNavigator />
       </BannerFrame>
+      <CheckSheet />
     </NavigationRoot>
   );
 }

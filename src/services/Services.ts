@@ -2,24 +2,30 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { LiveConnection } from '@/api/live/connection';
 import type { LogbookApi } from '@/api/LogbookApi';
+import type { BackgroundTask } from '@/platform/backgroundTask';
 import type { DateTimePicker } from '@/platform/dateTimePicker';
 import type { Files } from '@/platform/files';
 import type { MapService } from '@/platform/map';
 import type { Network } from '@/platform/network';
 import type { SecureStorage } from '@/platform/secureStorage';
 import type { WebBrowser } from '@/platform/webView';
+import type { Speech } from '@/platform/speech';
+import type { ExternalSurfaces } from '@/widgets/surfaces';
 
 import type { Clock } from './clock';
 
 /** The parts that an entry point supplies: native adapters in the release, stand-ins in dev/. */
 export interface Adapters {
+  backgroundTask: BackgroundTask;
   clock: Clock;
+  externalSurfaces: ExternalSurfaces;
   DateTimePicker: DateTimePicker;
   files: Files;
   map: MapService;
   network: Network;
   secureStorage: SecureStorage;
   webBrowser: WebBrowser;
+  speech: Speech;
 }
 
 /** Everything that differs between the release, the dev entry, the demo and tests. */

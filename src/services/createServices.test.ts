@@ -4,7 +4,8 @@ import { queryKeys } from '@/api/queryKeys';
 import { useConnectionStore } from '@/store/connection';
 import { createTestServices } from '@dev/testing/createTestServices';
 
-import { getSessionToken, startSession } from './session';
+import { startSession } from './session';
+import { getSessionToken } from './sessionToken';
 
 async function createServicesAfterFailure(failure: number | 'timeout') {
   const { api, services } = createTestServices();

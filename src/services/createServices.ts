@@ -7,7 +7,8 @@ import { queryKeys } from '@/api/queryKeys';
 import { recordSync, useConnectionStore } from '@/store/connection';
 
 import type { Adapters, Services } from './Services';
-import { clearSession, getSessionToken } from './session';
+import { clearSession } from './session';
+import { getSessionToken } from './sessionToken';
 
 /** Replaces the network connections to the server. */
 export interface Transports extends Pick<HttpClientOptions, 'adapter' | 'retryDelayFactorMs'> {

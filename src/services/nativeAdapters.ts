@@ -1,19 +1,25 @@
+import { nativeBackgroundTask } from '@/platform/nativeBackgroundTask';
 import { NativeDateTimePicker } from '@/platform/NativeDateTimePicker';
 import { nativeFiles } from '@/platform/nativeFiles';
 import { nativeMap } from '@/platform/nativeMap';
 import { nativeNetwork } from '@/platform/nativeNetwork';
 import { nativeSecureStorage } from '@/platform/nativeSecureStorage';
 import { nativeWebBrowser } from '@/platform/nativeWebView';
+import { nativeSpeech } from '@/platform/nativeSpeech';
+import { nativeSurfaces } from '@/widgets/nativeSurfaces';
 
 import { systemClock } from './clock';
 import type { Adapters } from './Services';
 
 export const nativeAdapters: Adapters = {
+  backgroundTask: nativeBackgroundTask,
   clock: systemClock,
+  externalSurfaces: nativeSurfaces,
   DateTimePicker: NativeDateTimePicker,
   files: nativeFiles,
   map: nativeMap,
   network: nativeNetwork,
   secureStorage: nativeSecureStorage,
   webBrowser: nativeWebBrowser,
+  speech: nativeSpeech,
 };

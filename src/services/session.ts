@@ -2,14 +2,10 @@ import { offlineCopyOptions } from '@/api/offlineCopy';
 import { useConnectionStore } from '@/store/connection';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { useSessionStore } from '@/store/session';
+import { clearExternalCaches } from '@/widgets/externalCaches';
 
-import type { Adapters, Services } from './Services';
-
-export const SESSION_TOKEN_KEY = 'sessionToken';
-
-export function getSessionToken({ secureStorage }: Pick<Adapters, 'secureStorage'>): Promise<string | null> {
-  return secureStorage.getItem(SESSION_TOKEN_KEY);
-}
+import type { Services } from './Services';
+import { getSessionToken, SESSION_TOKEN_KEY } from './sessionToken';
 
 export async function restoreSession(services: Services): Promise<void> {
   // A token that cannot be decrypted, as after a device restore, is replaced by signing in again.
@@ -38,5 +34,9 @@ export async function clearSession(services: Services, status: 'signedOut' | 'ex
   services.files.clearSharedFiles();
   useSelectedCarStore.setState({ carId: null });
   useConnectionStore.setState({ lastSyncedAt: null });
-  await Promise.all([offlineCopyOptions.persister.removeClient()]);
+  await Promise.all([
+    offlineCopyOptions.persister.removeClient(),
+    clearExternalCaches(services),
+    services.backgroundTask.unregister(),
+  ]);
 }

@@ -16,11 +16,15 @@ def build_account(user: User) -> Account:
         created_at=user.created_at,
         timezone=user.timezone,
         energy_zone=user.energy_zone,
-        units=Units(distance=user.distance_unit, temp=user.temperature_unit, pressure=user.pressure_unit),
+        units=build_units(user),
         consent=build_consent(user),
         is_consent_reviewed=user.consent_reviewed_at is not None,
         home=HomeLocation(lat=user.home_lat, lon=user.home_lon) if has_home else None,
     )
+
+
+def build_units(user: User) -> Units:
+    return Units(distance=user.distance_unit, temp=user.temperature_unit, pressure=user.pressure_unit)
 
 
 def build_consent(user: User) -> Consent:

@@ -7,7 +7,8 @@ from typing import Generic, TypeVar
 from zoneinfo import ZoneInfo
 
 from joulebook.accounts.models import DistanceUnit, PressureUnit
-from joulebook.checks.schemas import CarState, LatestCharge
+from joulebook.checks.schemas import LatestCharge
+from joulebook.logbook.car_state import CarActivity
 
 Value = TypeVar("Value")
 
@@ -21,7 +22,7 @@ class Reading(Generic[Value]):
 @dataclass(frozen=True)
 class CarFacts:
     name: str
-    state: CarState
+    state: CarActivity
     is_link_expired: bool = False
     last_contact_at: datetime | None = None
     location_label: str | None = None
@@ -43,3 +44,4 @@ class Preferences:
     pressure_unit: PressureUnit
     time_zone: ZoneInfo
     has_diagnostics_consent: bool
+    uses_24_hour_clock: bool = True

@@ -140,7 +140,8 @@ def describe_finish(facts: CarFacts, eta_at: datetime | None, reference: datetim
     if eta_at is None:
         return "There is no finish time yet."
     goal = "finish" if facts.charge_limit_pct is None else f"reach {format_percent(facts.charge_limit_pct)}"
-    return f"It was on track to {goal} {format_time_phrase(eta_at, reference, preferences.time_zone)}."
+    time_phrase = format_time_phrase(eta_at, reference, preferences.time_zone, preferences.uses_24_hour_clock)
+    return f"It was on track to {goal} {time_phrase}."
 
 
 def report_active_charge(facts: CarFacts, charge: LatestCharge, preferences: Preferences) -> Report | None:

@@ -7,9 +7,13 @@ from joulebook.accounts.schemas import Units
 from joulebook.api.schemas import ApiModel, Money, Timestamp
 from joulebook.cars.models import CarModel
 from joulebook.charges.models import ChargeStatus, LocationType
+from joulebook.logbook.car_state import CarActivity
 
-CarState = Literal["driving", "charging", "parked", "asleep", "unknown"]
 UnavailableReason = Literal["no_subscription", "no_car"]
+
+
+class ChecksQuery(ApiModel):
+    hour_cycle: Literal["h12", "h23"] = Field(default="h23", description="The device's clock format")
 
 
 class Wording(ApiModel):
@@ -50,7 +54,7 @@ class CarCheck(ApiModel):
     name: str
     model: CarModel
     is_link_expired: bool
-    state: CarState
+    state: CarActivity
     last_contact_at: Timestamp | None
     soc_pct: float | None
     range_km: float | None

@@ -178,6 +178,12 @@ def test_active_charge_distinguishes_missing_figures(overrides, expected):
     assert expected in compose_text("charging", state="charging", latest_charge=build_charge(**overrides))
 
 
+def test_finish_time_follows_a_12_hour_clock():
+    text = compose_text("charging", replace(METRIC, uses_24_hour_clock=False), latest_charge=build_charge())
+
+    assert text.endswith("to reach 80% at 10:37 PM.")
+
+
 def test_silent_car_with_an_active_session_is_not_said_to_have_stopped_charging():
     answer = compose_answer("charging", state="asleep", latest_charge=build_charge())
 
