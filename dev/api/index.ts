@@ -5,6 +5,7 @@ import { addSubscriptionRoutes } from './fixtures/subscription';
 import { addSnapshotRoutes } from './fixtures/snapshots';
 import { addTeslaRoutes } from './fixtures/tesla';
 import { addCheckRoutes } from './fixtures/checks';
+import { addTripRoutes } from './fixtures/trips';
 import { MemoryApi } from './memoryApi';
 
 export { HttpFailure, type MemoryApi } from './memoryApi';
@@ -19,5 +20,6 @@ export function createMemoryApi(): MemoryApi {
   addSnapshotRoutes(api);
   addTeslaRoutes(api);
   addCheckRoutes(api);
+  addTripRoutes(api);
   return api;
 }

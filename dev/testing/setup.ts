@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 
 import { useCheckRequestStore } from '@/store/checkRequest';
 import { useConnectionStore } from '@/store/connection';
+import { clearNoteDrafts } from '@/store/noteDrafts';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { useSessionStore } from '@/store/session';
 import { useThemeStore } from '@/store/theme';
@@ -15,5 +16,6 @@ beforeEach(async () => {
   useSelectedCarStore.setState(useSelectedCarStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   useThemeStore.setState(useThemeStore.getInitialState());
+  clearNoteDrafts();
   await AsyncStorage.clear();
 });

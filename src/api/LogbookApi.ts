@@ -5,6 +5,7 @@ import { type ChecksApi, createChecksApi } from './checks/api';
 import type { HttpClient } from './http/client';
 import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
 import { createTeslaApi, type TeslaApi } from './tesla/api';
+import { createTripsApi, type TripsApi } from './trips/api';
 
 export interface LogbookApi {
   account: AccountApi;
@@ -13,6 +14,7 @@ export interface LogbookApi {
   subscription: SubscriptionApi;
   tesla: TeslaApi;
   checks: ChecksApi;
+  trips: TripsApi;
 }
 
 export function createLogbookApi(http: HttpClient): LogbookApi {
@@ -23,5 +25,6 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
     subscription: createSubscriptionApi(http),
     tesla: createTeslaApi(http),
     checks: createChecksApi(http),
+    trips: createTripsApi(http),
   };
 }

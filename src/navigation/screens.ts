@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { CarSettingsScreen } from '@/screens/link/CarSettingsScreen';
 import { LinkCarScreen } from '@/screens/link/LinkCarScreen';
 import { VoiceShortcutsScreen } from '@/screens/checks/VoiceShortcutsScreen';
+import { TripDetailScreen } from '@/screens/trips/TripDetailScreen';
 
 import type { DetailParamList, RootScreenProps } from './types';
 
@@ -20,4 +21,5 @@ export const detailScreens: { [Name in keyof DetailParamList]: DetailScreen<Name
   CarSettings: { component: CarSettingsScreen, path: 'cars/:carId' },
   LinkCar: { component: LinkCarScreen, path: 'link-car' },
   VoiceShortcuts: { component: VoiceShortcutsScreen, path: 'settings/voice' },
+  TripDetail: { component: TripDetailScreen, path: 'trips/:tripId' },
 };

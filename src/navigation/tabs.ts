@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components';
+import { TripsScreen } from '@/screens/trips/TripsScreen';
 
 import { PendingTab } from './PendingTab';
 import type { TabParamList } from './types';
@@ -15,7 +16,7 @@ interface Tab {
 export const tabs: Record<keyof TabParamList, Tab> = {
   Car: { component: PendingTab, path: 'car', icon: 'car-sport-outline', activeIcon: 'car-sport' },
 
-  Trips: { component: PendingTab, path: 'trips', icon: 'map-outline', activeIcon: 'map' },
+  Trips: { component: TripsScreen, path: 'trips', icon: 'map-outline', activeIcon: 'map' },
 
   Charging: { component: PendingTab, path: 'charges', icon: 'flash-outline', activeIcon: 'flash' },
 

@@ -26,6 +26,7 @@ export type DetailParamList = {
   /** With `carId` it reconnects that car. */
   LinkCar: { carId?: string } | undefined;
   VoiceShortcuts: undefined;
+  TripDetail: { tripId: string };
 };
 
 export type RootStackParamList = SignedOutParamList &

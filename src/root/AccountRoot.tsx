@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useDeviceDefaults } from '@/api/account/useDeviceDefaults';
+import { useNoteDraftSync } from '@/api/trips/hooks';
 import { linking } from '@/navigation/linking';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { SignedInNavigator } from '@/navigation/SignedInNavigator';
@@ -41,6 +42,7 @@ function SignedInRoot(): ReactElement {
   const isOffline = useIsOffline();
   useLiveUpdates();
   useExternalCacheSync();
+  useNoteDraftSync();
   useDeviceDefaults();
   return (
     <NavigationRoot linking={linking}>

@@ -1,5 +1,6 @@
 import { offlineCopyOptions } from '@/api/offlineCopy';
 import { useConnectionStore } from '@/store/connection';
+import { clearNoteDrafts } from '@/store/noteDrafts';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { useSessionStore } from '@/store/session';
 import { clearExternalCaches } from '@/widgets/externalCaches';
@@ -32,6 +33,8 @@ export async function clearSession(services: Services, status: 'signedOut' | 'ex
 
   services.queryClient.clear();
   services.files.clearSharedFiles();
+  // After an expired session, unsent notes wait for the next sign-in.
+  if (status === 'signedOut') clearNoteDrafts();
   useSelectedCarStore.setState({ carId: null });
   useConnectionStore.setState({ lastSyncedAt: null });
   await Promise.all([

@@ -1,31 +1,28 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { makeMutable } from 'react-native-reanimated';
 
-import '@/i18n';
+import { renderScreen } from '@dev/testing/renderScreen';
 
 import { BarChart, LineChart, StackedBar } from '.';
 
 async function renderLineChart() {
   const cursor = makeMutable<number | null>(null);
-  await render(
-    <GestureHandlerRootView>
-      <LineChart
-        summary="Power from 3 to 11 kW"
-        series={{
-          color: 'green',
-          points: [
-            { x: 0, y: 3 },
-            { x: 10, y: 7 },
-            { x: 100, y: 11 },
-          ],
-        }}
-        gaps={[{ start: 10, end: 100 }]}
-        cursor={cursor}
-        formatX={String}
-        formatTooltip={(point) => `${point.y} kW`}
-      />
-    </GestureHandlerRootView>,
+  await renderScreen(
+    <LineChart
+      summary="Power from 3 to 11 kW"
+      series={{
+        color: 'green',
+        points: [
+          { x: 0, y: 3 },
+          { x: 10, y: 7 },
+          { x: 100, y: 11 },
+        ],
+      }}
+      gaps={[{ start: 10, end: 100 }]}
+      cursor={cursor}
+      formatX={String}
+      formatTooltip={(point) => `${point.y} kW`}
+    />,
   );
   await fireEvent(screen.getByLabelText('Power from 3 to 11 kW'), 'layout', {
     nativeEvent: { layout: { width: 300, height: 168 } },
@@ -59,7 +56,7 @@ describe('BarChart', () => {
   ];
 
   test('marks a missing value but not a zero', async () => {
-    await render(<BarChart groups={groups} summary="Distance by month" />);
+    await renderScreen(<BarChart groups={groups} summary="Distance by month" />);
 
     expect(screen.getByRole('button', { name: 'August, no data' })).toHaveTextContent(/—/);
     expect(screen.getByRole('button', { name: 'July, 0 km' })).not.toHaveTextContent(/—/);
@@ -67,7 +64,9 @@ describe('BarChart', () => {
 
   test('reports the pressed bar', async () => {
     const onSelect = jest.fn();
-    await render(<BarChart groups={groups} summary="Distance by month" selectedKey="2026-09" onSelect={onSelect} />);
+    await renderScreen(
+      <BarChart groups={groups} summary="Distance by month" selectedKey="2026-09" onSelect={onSelect} />,
+    );
 
     await userEvent.press(screen.getByRole('button', { name: 'July, 0 km' }));
 
@@ -81,7 +80,7 @@ test('StackedBar leaves out a segment without a share', async () => {
     { key: 'coal', value: 0, color: 'black' },
   ];
 
-  await render(<StackedBar segments={segments} summary="Energy by source" />);
+  await renderScreen(<StackedBar segments={segments} summary="Energy by source" />);
 
   expect(screen.getByLabelText('Energy by source').children).toHaveLength(1);
 });

@@ -1,3 +1,7 @@
+import { useFormatters } from '@/hooks/useFormatters';
+
+/** Formats an axis tick with only the decimals that it has. */
 export function useTickFormatter(): (value: number) => string {
-  return (value) => value.toLocaleString();
+  const { formatNumber } = useFormatters();
+  return (value) => formatNumber(value, String(value).split('.')[1]?.length ?? 0);
 }

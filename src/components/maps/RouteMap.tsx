@@ -21,8 +21,8 @@ interface RouteMapProps extends MapFrameProps {
   startLabel: string | null;
   endLabel: string | null;
   formatGapLabel: (durationMs: number) => string;
-  /** Epoch milliseconds; null hides the replay marker. */
-  replayTime: SharedValue<number | null>;
+  /** Epoch milliseconds. The replay marker is hidden at the start, where it would cover the start marker. */
+  replayTime: SharedValue<number>;
   padding: EdgePadding;
 }
 
@@ -31,7 +31,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const { colors } = useTheme();
   const points = segments.flat();
   const bounds = computeBounds(points, ROUTE_MARGIN_METERS);
-  const pose = useDerivedValue(() => computeReplayPose(points, replayTime.get() ?? 0));
+  const pose = useDerivedValue(() => computeReplayPose(points, replayTime.get()));
   const position = useDerivedValue<GeoPoint>(() => pose.get());
 
   return (
@@ -43,7 +43,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
         ...buildGapMarkers(segments, bounds, formatGapLabel),
         ...buildEndpointMarkers(points, startLabel, endLabel),
       ]}
-      movingMarker={{ position, content: <ReplayMarker pose={pose} replayTime={replayTime} /> }}
+      movingMarker={{ position, content: <ReplayMarker pose={pose} /> }}
       isInteractive
     />
   );
@@ -51,12 +51,11 @@ export function RouteMap(props: RouteMapProps): ReactElement {
 
 interface ReplayMarkerProps {
   pose: Pick<SharedValue<ReplayPose>, 'get'>;
-  replayTime: SharedValue<number | null>;
 }
 
-function ReplayMarker({ pose, replayTime }: ReplayMarkerProps): ReactElement {
+function ReplayMarker({ pose }: ReplayMarkerProps): ReactElement {
   const style = useAnimatedStyle(() => ({
-    opacity: replayTime.get() === null ? 0 : 1,
+    opacity: pose.get().hasStarted ? 1 : 0,
     transform: [{ rotate: `${pose.get().heading - ARROW_ICON_HEADING}deg` }],
   }));
   return (

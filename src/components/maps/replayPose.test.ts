@@ -7,7 +7,7 @@ const points = [
 ];
 
 test('interpolates between two points and heads toward the later one', () => {
-  expect(computeReplayPose(points, 3000)).toEqual({ lat: 48.5, lon: 11.5, heading: 90 });
+  expect(computeReplayPose(points, 3000)).toEqual({ lat: 48.5, lon: 11.5, heading: 90, hasStarted: true });
 });
 
 test('stays at the ends of the route outside its time range', () => {

@@ -8,6 +8,7 @@ export interface RoutePoint extends GeoPoint {
 
 export interface ReplayPose extends GeoPoint {
   heading: number;
+  hasStarted: boolean;
 }
 
 /** Interpolate the position at `time` along `points`, which are sorted by time. Clamps to both ends. */
@@ -24,5 +25,6 @@ export function computeReplayPose(points: RoutePoint[], time: number): ReplayPos
     lat: from.lat + (to.lat - from.lat) * fraction,
     lon: from.lon + (to.lon - from.lon) * fraction,
     heading: computeHeading(from, to),
+    hasStarted: toIndex > 1 || fraction > 0,
   };
 }

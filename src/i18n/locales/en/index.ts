@@ -7,3 +7,4 @@ export { default as checks } from './checks.json';
 export { default as common } from './common.json';
 export { default as signIn } from './signIn.json';
 export { default as widgets } from './widgets.json';
+export { default as trips } from './trips.json';

@@ -1,0 +1,3 @@
+export * from './mutations';
+export * from './noteDrafts';
+export * from './queries';

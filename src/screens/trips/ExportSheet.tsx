@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { TripCount, TripExportFormat, TripSelection } from '@/api/trips/api';
+import { useExportTrips } from '@/api/trips/hooks';
+import { Banner, BottomSheet, MenuGroup, MenuRow, Text } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOffline } from '@/store/connection';
+import { useTheme } from '@/theme';
+import { triggerHaptic } from '@/utils/haptics';
+
+import { useCountOptions } from './useCountOptions';
+
+const FORMATS = [
+  { format: 'csv', icon: 'grid-outline', tone: 'accent', countKey: 'tripCount' },
+  { format: 'gpx', icon: 'map-outline', tone: 'info', countKey: 'routeCount' },
+] as const;
+
+interface ExportSheetProps {
+  visible: boolean;
+  title: string;
+  selection: TripSelection;
+  /** Undefined while unknown. */
+  counts: TripCount | undefined;
+  /** The file name without its extension. */
+  baseName: string;
+  onClose: () => void;
+}
+
+export function ExportSheet({ visible, title, ...contentProps }: ExportSheetProps): ReactElement {
+  return (
+    <BottomSheet visible={visible} title={title} onClose={contentProps.onClose}>
+      <ExportOptions {...contentProps} />
+    </BottomSheet>
+  );
+}
+
+function ExportOptions({
+  selection,
+  counts,
+  baseName,
+  onClose,
+}: Omit<ExportSheetProps, 'visible' | 'title'>): ReactElement {
+  const { t } = useTranslation('trips');
+  const { colors } = useTheme();
+  const { units } = useFormatters();
+  const getCountOptions = useCountOptions();
+  const isOffline = useIsOffline();
+  const { mutate, isPending, isError, variables: activeFormat } = useExportTrips(selection, baseName);
+
+  const exportTrips = (format: TripExportFormat): void =>
+    mutate(format, {
+      onSuccess: () => {
+        triggerHaptic('success');
+        onClose();
+      },
+    });
+
+  return (
+    <>
+      <MenuGroup>
+        {FORMATS.map(({ format, icon, tone, countKey }) => {
+          const count = counts?.[countKey];
+          const isExporting = isPending && activeFormat === format;
+          const isAvailable = count !== 0 && !isOffline;
+          return (
+            <MenuRow
+              key={format}
+              icon={icon}
+              tone={isAvailable ? tone : 'neutral'}
+              title={t(`export.${format}`)}
+              titleColor={isAvailable ? undefined : 'textSecondary'}
+              subtitle={
+                count === undefined ? t(`export.${format}Purpose`) : t(`export.${format}Count`, getCountOptions(count))
+              }
+              trailing={isExporting && <ActivityIndicator color={colors.accent} />}
+              showChevron={isAvailable && !isExporting}
+              disabled={!isAvailable || isPending}
+              onPress={() => exportTrips(format)}
+            />
+          );
+        })}
+      </MenuGroup>
+      {isOffline && <Banner tone="warning" icon="cloud-offline-outline" message={t('export.offline')} />}
+      {isError && !isOffline && <Banner tone="error" message={t('export.error')} />}
+      {(units.distance !== 'km' || units.temp !== 'C') && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('export.metric')}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components';
+
+export function FieldTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text role="heading" variant="overline" color="textSecondary">
+      {title}
+    </Text>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/api/account/hooks';
+import type { Trip } from '@/api/trips/api';
+import { Banner, Card, ConsentOffNotice, EmptyState, ErrorState, MenuRow, Skeleton, SkeletonGroup } from '@/components';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useOpenConsentSettings } from '@/hooks/useOpenConsentSettings';
+import { layout, radius } from '@/theme';
+
+import type { TripDetailState } from './useTripDetail';
+
+const SKELETON_HEIGHTS = [240, 140, 220];
+
+function LoadError({ title, query }: Pick<TripDetailState, 'query'> & { title: string }): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  return (
+    <ErrorState
+      title={title}
+      message={getErrorMessage(query.error)}
+      isRetrying={query.isFetching}
+      onRetry={() => void query.refetch()}
+    />
+  );
+}
+
+/** Stands in for the whole trip while there is none to show. */
+export function TripPlaceholder({ state: { query, isDeleted } }: { state: TripDetailState }): ReactElement {
+  const { t } = useTranslation('trips');
+  if (isDeleted)
+    return <EmptyState icon="trash-outline" title={t('detail.goneTitle')} message={t('detail.goneMessage')} />;
+  if (query.isError) return <LoadError title={t('detail.loadError')} query={query} />;
+  return (
+    <SkeletonGroup style={{ gap: layout.cardGap }}>
+      {SKELETON_HEIGHTS.map((height) => (
+        <Skeleton key={height} height={height} borderRadius={radius.large} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** Says why the route is missing or incomplete, where the map and chart cannot. */
+export function RouteNotice({
+  trip,
+  state: { query, replay },
+}: {
+  trip: Trip;
+  state: TripDetailState;
+}): ReactElement | null {
+  const { t } = useTranslation('trips');
+  const { data: account } = useAccount();
+  const openConsentSettings = useOpenConsentSettings();
+
+  if (replay) {
+    const isGapUndrawn = trip.hasGaps && replay.timeline.gaps.length === 0;
+    return isGapUndrawn ? <Banner tone="warning" message={t('detail.incomplete')} /> : null;
+  }
+  if (trip.isUnrecorded) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline-outline"
+        title={t('detail.unrecordedTitle')}
+        message={t('detail.unrecordedMessage')}
+      />
+    );
+  }
+  if (account?.consent.location === false)
+    return <ConsentOffNotice category="location" onPress={openConsentSettings} />;
+  if (!query.data) return query.isError ? <LoadError title={t('detail.routeError')} query={query} /> : null;
+  return (
+    <Card padded={false}>
+      <MenuRow
+        icon="map-outline"
+        tone="neutral"
+        title={t('detail.noRouteTitle')}
+        subtitle={t('detail.noRouteMessage')}
+      />
+    </Card>
+  );
+}
