@@ -32,14 +32,14 @@ async function closeSheet(page: Page): Promise<void> {
 test('trip list, filter and export', async ({ page, app, server, capture }) => {
   await app.open(await createUserWithTrips(server), '/trips');
   await expect(page.getByText('family')).toBeVisible();
-  await capture('trips', { isFullHeight: false });
+  await capture('trips');
 
   await pressButton(page, 'Tag');
   await pressButton(page, 'This month');
   await pressButton(page, 'family');
   await page.getByRole('slider', { name: 'Minimum distance' }).click({ position: { x: 45, y: 22 } });
   await expect(page.getByText('Show 1 trip')).toBeVisible();
-  await capture('trips-filter', { isFullHeight: false });
+  await capture('trips-filter');
 
   await pressButton(page, 'Show 1 trip');
   await expect(page.getByTestId('trip-row')).toHaveCount(1);
@@ -60,7 +60,7 @@ test('trip list, filter and export', async ({ page, app, server, capture }) => {
   await pressButton(page, 'Clear filters');
   await app.setAirplaneMode(true);
   await expect(page.getByText('Offline, last synced')).toBeVisible();
-  await capture('trips-offline', { isFullHeight: false });
+  await capture('trips-offline');
 });
 
 test('trip detail', async ({ page, app, server, capture }) => {
@@ -70,11 +70,11 @@ test('trip detail', async ({ page, app, server, capture }) => {
   await capture('trip-detail');
 
   await pressButton(page, 'Add tag');
-  await capture('trip-tags', { isFullHeight: false });
+  await capture('trip-tags');
   await closeSheet(page);
 
   await pressButton(page, 'Delete trip');
-  await capture('trip-delete', { isFullHeight: false });
+  await capture('trip-delete');
   await closeSheet(page);
 
   await app.failRequests('/trips/*', 500);

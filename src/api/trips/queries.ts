@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useServices, type Services } from '@/services';
 
+import type { Snapshot } from '../cars/api';
 import { queryKeys } from '../queryKeys';
 import type { Trip, TripCount, TripDetail, TripFilter, TripPage } from './api';
 import { findCachedTrip, invalidateTrips, tripKeys, type TripPages } from './cache';
@@ -26,7 +27,7 @@ function fetchTripPage(
   const queryFn = () => api.trips.listTrips(carId, filter, cursor);
   if (cursor === null) return queryFn();
 
-  const isDriving = queryClient.getQueryData<{ state: string }>(queryKeys.snapshot(carId))?.state === 'driving';
+  const isDriving = queryClient.getQueryData<Snapshot>(queryKeys.snapshot(carId))?.state === 'driving';
   return queryClient.fetchQuery({
     queryKey: [...tripKeys.olderPages(carId), filter, cursor],
     queryFn,

@@ -1,11 +1,14 @@
 import { useState } from 'react';
-import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Interval } from './types';
 
-/** The x value under the cursor, or null while the cursor is hidden. */
-export type Cursor = SharedValue<number | null>;
+/** A shared value that holds the x under the cursor, or null while the cursor is hidden. */
+export interface Cursor {
+  get(): number | null;
+  set(x: number): void;
+}
 
 /** The index of the nearest point, `'gap'` inside a gap, or null without a cursor. */
 export type CursorTarget = number | 'gap' | null;
