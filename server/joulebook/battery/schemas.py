@@ -67,7 +67,9 @@ class CapacityReport(ApiModel):
     health_pct: float | None
     health: CapacityPoint | None = Field(description="The median behind healthPct, and the date of its window")
     progress: HealthProgressResponse
-    estimates: list[CapacityEstimateResponse] = Field(description="Oldest first")
+    estimates: list[CapacityEstimateResponse] = Field(
+        description="Oldest first. Past 300, an even sample plus the latest 30"
+    )
     trend: list[CapacityPoint] = Field(description="The median of each complete window, oldest first")
     excluded_charges: list[ExcludedCharge] = Field(description="Among the 10 latest sessions, newest first")
     method: CapacityMethod

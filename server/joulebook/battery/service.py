@@ -1,8 +1,9 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import load_only
+from sqlalchemy import Row, Select, func, select
 
 from joulebook.battery.models import CapacityEstimate
 from joulebook.battery.schemas import (
@@ -23,11 +24,13 @@ from joulebook.logbook.health import HEALTH_WINDOW, calculate_health_pct, calcul
 from joulebook.services import get_now
 
 RECENT_SESSION_COUNT = 10
+SAMPLED_ESTIMATE_COUNT = 300
+LATEST_ESTIMATE_COUNT = 30
 
 
 def build_capacity_report(car: Car, month_count: int) -> CapacityReport:
     latest_estimate = _find_latest_estimate(car)
-    rows = _list_estimates(car, latest_estimate.at, month_count) if latest_estimate else []
+    rows = _list_estimate_rows(car, latest_estimate.at, month_count) if latest_estimate else []
     window = _list_window_estimates(car, latest_estimate) if latest_estimate else []
     median = latest_estimate.median if latest_estimate else None
     progress = calculate_health_progress([estimate.at for estimate in window if estimate.is_reliable], get_now())
@@ -36,9 +39,11 @@ def build_capacity_report(car: Car, month_count: int) -> CapacityReport:
         health_pct=_calculate_car_health(car, latest_estimate),
         health=CapacityPoint.model_validate(median) if median else None,
         progress=HealthProgressResponse.model_validate(progress),
-        estimates=[build_estimate_response(estimate, session) for estimate, session in rows],
+        estimates=[CapacityEstimateResponse.model_validate(row._asdict()) for row in rows],
         trend=[
-            CapacityPoint.model_validate(estimate.median) for estimate, _ in rows if estimate.median_at == estimate.at
+            CapacityPoint(at=row.at, capacity_kwh=row.median_capacity_kwh, margin_kwh=row.median_margin_kwh)
+            for row in rows
+            if row.median_at == row.at
         ],
         excluded_charges=_list_excluded_charges(car) if car.user.has_diagnostics_consent else [],
         method=CapacityMethod(efficiency_source=_classify_efficiency_source(window)),
@@ -50,18 +55,9 @@ def load_health_pct(car: Car, before: datetime | None = None) -> float | None:
     return _calculate_car_health(car, _find_latest_estimate(car, before))
 
 
-def build_estimate_response(estimate: CapacityEstimate, session: ChargeSession) -> CapacityEstimateResponse:
-    return CapacityEstimateResponse(
-        session_id=estimate.session_id,
-        at=estimate.at,
-        capacity_kwh=estimate.capacity_kwh,
-        margin_kwh=estimate.margin_kwh,
-        is_reliable=estimate.is_reliable,
-        is_efficiency_measured=estimate.is_efficiency_measured,
-        start_soc=session.start_soc,
-        end_soc=session.end_soc,
-        energy_added_kwh=session.energy_added_kwh,
-    )
+def find_session_estimate(session_id: UUID) -> CapacityEstimateResponse | None:
+    row = db.session.execute(_select_estimate_rows().where(CapacityEstimate.session_id == session_id)).first()
+    return CapacityEstimateResponse.model_validate(row._asdict()) if row else None
 
 
 def _calculate_car_health(car: Car, estimate: CapacityEstimate | None) -> float | None:
@@ -78,20 +74,31 @@ def _find_latest_estimate(car: Car, before: datetime | None = None) -> CapacityE
     return db.session.scalar(statement.where(CapacityEstimate.at < before) if before else statement)
 
 
-def _list_estimates(
-    car: Car, latest_at: datetime, month_count: int
-) -> Sequence[tuple[CapacityEstimate, ChargeSession]]:
+def _select_estimate_rows() -> Select[*tuple[Any, ...]]:
+    """Plain rows, because hundreds of ORM objects would dominate the response time."""
+    session_columns = (ChargeSession.start_soc, ChargeSession.end_soc, ChargeSession.energy_added_kwh)
+    return select(*CapacityEstimate.__table__.columns, *session_columns).join_from(CapacityEstimate, ChargeSession)
+
+
+def _list_estimate_rows(car: Car, latest_at: datetime, month_count: int) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Return every n-th estimate, with n chosen for SAMPLED_ESTIMATE_COUNT, and all of the latest ones."""
     timezone = car.user.zone_info
     start_at = get_day_start(add_months(get_local_month(latest_at, timezone), 1 - month_count), timezone)
-    rows = db.session.execute(
-        select(CapacityEstimate, ChargeSession)
-        .join(ChargeSession)
+    ranked = (
+        select(
+            CapacityEstimate.session_id,
+            func.row_number().over(order_by=CapacityEstimate.at.desc()).label("rank"),
+            ((func.count().over() - 1) // SAMPLED_ESTIMATE_COUNT + 1).label("step"),
+        )
         .where(CapacityEstimate.car_id == car.id, CapacityEstimate.at >= start_at)
-        .where(ChargeSession.car_id == car.id, ChargeSession.end_at >= start_at)
-        .order_by(CapacityEstimate.at)
-        .options(load_only(ChargeSession.start_soc, ChargeSession.end_soc, ChargeSession.energy_added_kwh))
+        .subquery()
     )
-    return [(estimate, session) for estimate, session in rows]
+    return db.session.execute(
+        _select_estimate_rows()
+        .join(ranked, ranked.c.session_id == CapacityEstimate.session_id)
+        .where((ranked.c.rank <= LATEST_ESTIMATE_COUNT) | (ranked.c.rank % ranked.c.step == 0))
+        .order_by(CapacityEstimate.at)
+    ).all()
 
 
 def _list_window_estimates(car: Car, latest_estimate: CapacityEstimate) -> Sequence[CapacityEstimate]:

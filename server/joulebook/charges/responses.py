@@ -7,8 +7,7 @@ from itertools import pairwise
 
 from joulebook.accounts.locations import resolve_location_label
 from joulebook.accounts.models import User
-from joulebook.battery.models import CapacityEstimate
-from joulebook.battery.service import build_estimate_response
+from joulebook.battery.service import find_session_estimate
 from joulebook.cars.models import Car
 from joulebook.charges.curves import load_charge_samples
 from joulebook.charges.models import ChargeSession
@@ -23,7 +22,6 @@ from joulebook.charges.schemas import (
     LiveCharge,
     TariffPeriodResponse,
 )
-from joulebook.database import db
 from joulebook.logbook.capacity import find_exclusion_reason
 from joulebook.logbook.cost import SessionCost, calculate_average_price
 from joulebook.logbook.geo import build_position
@@ -54,7 +52,6 @@ def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
     # The stored cost can lag behind a tariff change, and the total must match the breakdown.
     _apply_cost(live_charge, session, cost)
     has_consent = car.user.has_diagnostics_consent
-    estimate = db.session.get(CapacityEstimate, session.id) if has_consent else None
     periods = split_by_tariff_period(schedule, samples[0].at, samples[-1].at) if schedule and samples else []
     return ChargeDetail(
         **dict(live_charge),
@@ -68,7 +65,7 @@ def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:
         ],
         cost_source=session.cost_source if cost else None,
         rate_per_kwh=_get_rate(session, cost),
-        capacity_estimate=build_estimate_response(estimate, session) if estimate else None,
+        capacity_estimate=find_session_estimate(session.id) if has_consent else None,
         battery_exclusion_reason=find_exclusion_reason(session.measurement) if has_consent else "consent_off",
     )
 

@@ -12,7 +12,7 @@ COLUMNS = ("month", "zone", *GenerationSource)
 DELIMITERS = ",;\t"
 SHARE_TOTAL_TOLERANCE_PCT = 2
 MONTH_PATTERN = re.compile(r"(20\d\d)[-/](0?[1-9]|1[0-2])(?:[-/]0?1)?")
-SHARE_PATTERN = re.compile(r"(\d{1,3}(?:[.,]\d+)?|[.,]\d+)\s*%?")
+SHARE_PATTERN = re.compile(r"([0-9]{0,3}[.,]?[0-9]+(?:[eE][+-]?[0-9]{1,2})?)\s*%?")
 
 
 class EnergyMixFileError(ValueError):

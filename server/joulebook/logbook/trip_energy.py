@@ -1,10 +1,8 @@
 """The energy, efficiency and cost of a trip."""
 
-from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
-from operator import attrgetter
 from typing import NamedTuple
 
 from joulebook.logbook.capacity import convert_soc_to_energy
@@ -13,11 +11,11 @@ from joulebook.logbook.money import Money, convert_energy_to_decimal
 
 PRICE_WINDOW = timedelta(days=30)
 
-_get_end_time = attrgetter("end_at")
 
+class CurrencyTotal(NamedTuple):
+    """The sums of one currency's priced sessions that ended in the PRICE_WINDOW before a trip."""
 
-class PricedCharge(NamedTuple):
-    end_at: datetime
+    last_end_at: datetime
     energy_kwh: float
     amount: Decimal
     currency: str
@@ -38,16 +36,12 @@ def calculate_wh_per_km(energy_kwh: float | None, distance_km: float | None) -> 
     return energy_kwh * 1000 / distance_km
 
 
-def calculate_trip_cost(energy_kwh: float | None, start_at: datetime, charges: Sequence[PricedCharge]) -> Money | None:
-    """Price energy_kwh at the average of the charges (sorted by end_at) in PRICE_WINDOW before start_at."""
-    first_index = bisect_left(charges, start_at - PRICE_WINDOW, key=_get_end_time)
-    recent_charges = charges[first_index : bisect_right(charges, start_at, key=_get_end_time)]
-    if energy_kwh is None or not recent_charges:
+def calculate_trip_cost(energy_kwh: float | None, recent_totals: Sequence[CurrencyTotal]) -> Money | None:
+    """Price energy_kwh at the average of the currency that was used last."""
+    if energy_kwh is None or not recent_totals:
         return None
-    currency = recent_charges[-1].currency
-    counted_charges = [charge for charge in recent_charges if charge.currency == currency]
-    charged_energy_kwh = convert_energy_to_decimal(sum(charge.energy_kwh for charge in counted_charges))
+    total = max(recent_totals, key=lambda total: (total.last_end_at, total.currency))
+    charged_energy_kwh = convert_energy_to_decimal(total.energy_kwh)
     if charged_energy_kwh <= 0:
         return None
-    price_per_kwh = sum(charge.amount for charge in counted_charges) / charged_energy_kwh
-    return calculate_flat_cost(max(0.0, energy_kwh), price_per_kwh, currency)
+    return calculate_flat_cost(max(0.0, energy_kwh), total.amount / charged_energy_kwh, total.currency)

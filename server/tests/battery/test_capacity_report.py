@@ -1,5 +1,6 @@
 import pytest
 
+from joulebook.battery import service
 from joulebook.database import db
 from tests.charges.factories import record_capacity, record_session
 from tests.factories import create_car
@@ -49,6 +50,17 @@ def test_health_stays_with_its_date_until_later_window_is_complete(client, car):
     report = get_report(client, car)
 
     assert (report["healthPct"], report["health"]["at"]) == (95, "2024-10-10T20:00:00Z")
+
+
+def test_long_history_is_sampled_and_keeps_latest_estimates(client, car, monkeypatch):
+    monkeypatch.setattr(service, "SAMPLED_ESTIMATE_COUNT", 2)
+    monkeypatch.setattr(service, "LATEST_ESTIMATE_COUNT", 2)
+    for days_ago in range(8):
+        record_capacity(car, days_ago, capacity_kwh=70 + days_ago)
+
+    estimates = get_report(client, car)["estimates"]
+
+    assert [estimate["capacityKwh"] for estimate in estimates] == [77, 73, 71, 70]
 
 
 def test_method_says_that_efficiency_was_measured_for_some_estimates(client, car):

@@ -76,6 +76,12 @@ def test_detail_says_why_session_does_not_count_for_battery_health(client, car):
     assert get_detail(client, record_session(car))["batteryExclusionReason"] == "soc_delta_too_small"
 
 
+def test_detail_of_significant_charge_has_its_estimate(client, car):
+    detail = get_detail(client, record_session(car, energy_kwh=40, soc=(30, 80)))
+
+    assert (detail["capacityEstimate"]["capacityKwh"], detail["batteryExclusionReason"]) == (pytest.approx(73.6), None)
+
+
 def test_active_session_is_listed_apart_with_live_figures(client, car):
     save_tariffs(client, PEAK_TARIFF)
     record_active_session(car)

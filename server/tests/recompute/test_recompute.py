@@ -1,4 +1,5 @@
 from datetime import timedelta
+from decimal import Decimal
 
 import pytest
 from sqlalchemy import event, select
@@ -63,6 +64,16 @@ def test_trip_uses_nominal_then_latest_estimate_then_median(car):
     trips = [record_trip(car, days_ago) for days_ago in (35, 25, 5)]
 
     assert [trip.energy_kwh for trip in trips] == pytest.approx([7.85, 6, 7])
+
+
+def test_trip_price_is_energy_weighted_average_of_previous_30_days(car):
+    for days_ago, energy_kwh, amount in ((41, 10, 99), (39, 30, 6), (11, 10, 6), (9, 10, 99)):
+        start_at = EVENING_START - timedelta(days=days_ago)
+        record_session(car, start_at, energy_kwh, override_total=amount, override_currency="EUR")
+
+    trip = record_trip(car, days_ago=10)
+
+    assert (trip.energy_kwh, trip.cost_amount) == (pytest.approx(7.85), Decimal("2.36"))
 
 
 def test_unrecorded_session_gets_energy_from_capacity_and_no_tariff_cost(client, car):
