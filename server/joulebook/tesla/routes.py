@@ -24,7 +24,6 @@ from joulebook.tesla.schemas import (
     TeslaVehicleList,
 )
 from joulebook.tesla.service import unlink_car
-from joulebook.tesla.settings import CALLBACK_PATH
 from joulebook.tesla.status import check_link, describe_account, list_links, list_vehicles
 
 TESLA_REQUEST_LIMIT = "30 per minute"
@@ -97,7 +96,7 @@ def get_partner_public_key() -> Response:
     return Response(get_settings().tesla.public_key_pem, mimetype="application/x-pem-file")
 
 
-@partner_blueprint.get(CALLBACK_PATH, doc_ui=False)
+@partner_blueprint.get("/tesla/callback", doc_ui=False)
 def show_callback_page() -> Response:
     """The app's web view stops before this page, so only a browser reaches it."""
     return Response("Open Joulebook to link your car.", mimetype="text/plain")

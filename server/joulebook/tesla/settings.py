@@ -7,8 +7,6 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Region = Literal["na", "eu"]
 
-CALLBACK_PATH = "/tesla/callback"
-
 
 class TeslaSettings(BaseSettings):
     model_config = SettingsConfigDict(env_prefix="TESLA_", frozen=True, hide_input_in_errors=True)

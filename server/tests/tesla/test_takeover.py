@@ -1,12 +1,33 @@
+import json
+
 import pytest
 
 from dev.fake_tesla.state import FakeVehicle
+from dev.simulator import CarSimulator
 from joulebook.database import db
+from joulebook.telemetry.ingest import ingest_messages
+from joulebook.telemetry.processor import process_due_cars
 from joulebook.tesla.service import unlink_user
 from tests.factories import create_client, create_user
 from tests.tesla.driver import get_car, get_link
 
 BUYER_EMAIL = "buyer@example.com"
+
+
+def simulate_trip(vin, clock, km):
+    simulator = CarSimulator(vin=vin, start_at=clock.now).drive(km=km).park(minutes=6)
+    clock.now = simulator.now
+    return simulator.records
+
+
+def deliver_records(records):
+    ingest_messages([json.dumps(record).encode() for record in records])
+    process_due_cars()
+
+
+def list_trip_distances(client):
+    trips = client.get("/trips", query_string={"carId": get_car(client)["id"]}).json["items"]
+    return [round(trip["distanceKm"]) for trip in trips]
 
 
 @pytest.fixture
@@ -85,3 +106,23 @@ def test_linking_a_taken_over_car_again_keeps_its_history(client, buyer_client, 
     relinked_car = tesla.link_car(client)
 
     assert (relinked_car["id"], relinked_car["isRecording"]) == (car["id"], True)
+
+
+def test_seller_and_buyer_each_see_only_their_own_trip(client, buyer_client, tesla, sold_car, clock):
+    deliver_records(simulate_trip(sold_car["vin"], clock, km=3))
+    tesla.link_car(buyer_client, "Bought", BUYER_EMAIL)
+    clock.advance_time(minutes=1)
+
+    deliver_records(simulate_trip(sold_car["vin"], clock, km=7))
+
+    assert (list_trip_distances(client), list_trip_distances(buyer_client)) == ([3], [7])
+
+
+def test_sellers_buffered_trip_does_not_reach_the_buyer(buyer_client, tesla, sold_car, clock):
+    buffered_records = simulate_trip(sold_car["vin"], clock, km=3)
+    clock.advance_time(minutes=1)
+    tesla.link_car(buyer_client, "Bought", BUYER_EMAIL)
+
+    deliver_records(buffered_records)
+
+    assert list_trip_distances(buyer_client) == []
