@@ -37,7 +37,7 @@ def build_consent(user: User) -> Consent:
 
 
 def apply_account_update(user: User, update: AccountUpdate) -> None:
-    db.session.refresh(user, with_for_update={"key_share": True})
+    db.session.refresh(user, with_for_update={"key_share": True, "of": User})
     previous_inputs = get_logbook_inputs(user)
     if update.units:
         user.distance_unit = update.units.distance
