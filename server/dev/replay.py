@@ -4,8 +4,12 @@ A scenario has `user`, `car`, `tariffs`, `deliveries` (each a `receivedAt` and a
 """
 
 import json
+import os
+from collections.abc import Sequence
+from concurrent.futures import ProcessPoolExecutor
 from dataclasses import replace
-from datetime import datetime, time, timedelta
+from datetime import UTC, datetime, time, timedelta
+from itertools import chain
 from pathlib import Path
 from typing import Any
 from uuid import uuid4
@@ -34,6 +38,7 @@ from joulebook.telemetry.processor import process_due_cars
 Json = dict[str, Any]
 
 LINK_AGE = timedelta(days=30)
+MAX_PROCESS_COUNT = 4
 
 
 class ApiClient:
@@ -144,19 +149,34 @@ def sign_in(app: Flask, user: User) -> ApiClient:
     return ApiClient(app, token)
 
 
+def replay_in_scratch_database(paths: Sequence[Path]) -> list[str]:
+    """Return one JSON line per path."""
+    with create_scratch_database(DevSettings().database_url) as database_url:
+        settings = DevSettings(database_url=database_url, redis_namespace=f"joulebook_replay_{uuid4().hex}")
+        clock = FakeClock(datetime.now(UTC))
+        app = create_app(replace(create_services(settings), clock=clock))
+        app.extensions["celery"].conf.task_always_eager = True
+        lines = []
+        for path in paths:
+            with app.app_context():
+                lines.append(json.dumps(replay_scenario(app, clock, json.loads(path.read_text()))))
+                db.session.execute(delete(User))
+                db.session.commit()
+        return lines
+
+
 @click.command(help=__doc__)
 @click.argument("paths", nargs=-1, required=True, type=click.Path(exists=True, dir_okay=False, path_type=Path))
 def replay_files(paths: tuple[Path, ...]) -> None:
-    with create_scratch_database(DevSettings().database_url) as database_url:
-        settings = DevSettings(database_url=database_url, redis_namespace=f"joulebook_replay_{uuid4().hex}")
-        clock = FakeClock(datetime.now().astimezone())
-        app = create_app(replace(create_services(settings), clock=clock))
-        app.extensions["celery"].conf.task_always_eager = True
-        for path in paths:
-            with app.app_context():
-                click.echo(json.dumps(replay_scenario(app, clock, json.loads(path.read_text()))))
-                db.session.execute(delete(User))
-                db.session.commit()
+    # Each process has its own clock, and so its own database. Dealing by size balances their load.
+    paths_by_size = sorted(set(paths), key=lambda path: path.stat().st_size)
+    process_count = min(len(paths_by_size), os.cpu_count() or 1, MAX_PROCESS_COUNT)
+    path_groups = [paths_by_size[index::process_count] for index in range(process_count)]
+    with ProcessPoolExecutor(process_count) as executor:
+        lines = chain.from_iterable(executor.map(replay_in_scratch_database, path_groups))
+        line_by_path = dict(zip(chain.from_iterable(path_groups), lines, strict=True))
+    for path in paths:
+        click.echo(line_by_path[path])
 
 
 if __name__ == "__main__":

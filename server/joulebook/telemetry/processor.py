@@ -49,6 +49,9 @@ def process_next_batch(timeout_delay: timedelta) -> bool:
     trip after every batch, and make the next batch late.
     """
     claims = _claim_cars(get_now())
+    if not claims:
+        db.session.commit()
+        return False
     car_ids = [car.id for _, car in claims]
     try:
         _process_batch(claims, timeout_delay)
@@ -57,7 +60,7 @@ def process_next_batch(timeout_delay: timedelta) -> bool:
         logger.warning("A batch of %d cars raised %s; processing them one by one", len(car_ids), type(error).__name__)
         for car_id in car_ids:
             _process_car_alone(car_id, timeout_delay)
-    return bool(claims)
+    return True
 
 
 def _claim_cars(now: datetime, car_id: UUID | None = None) -> list[Claim]:

@@ -6,8 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-import msgspec
-from sqlalchemy import JSON, DateTime, Row, Text, Uuid, cast, column, delete, func, literal, select
+from sqlalchemy import Row, delete, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import QueryableAttribute
 
@@ -17,6 +16,7 @@ from joulebook.logbook.drafts import SeriesTail
 from joulebook.logbook.matching import Span
 from joulebook.logbook.series import SeriesRow, decompress_rows
 from joulebook.logbook.signals import UnixTime
+from joulebook.recompute.scope import build_since_table
 from joulebook.trips.models import Trip
 
 LogbookModel = type[Trip] | type[ChargeSession]
@@ -28,12 +28,7 @@ def lock_rows_since(
 ) -> defaultdict[UUID, list[StoredRow]]:
     """Return each car's rows that start at or after its time, locked against the user's edits."""
     rows_by_car: defaultdict[UUID, list[StoredRow]] = defaultdict(list)
-    encoded_scopes = msgspec.json.encode([{"car_id": car_id, "since": at} for car_id, at in since_by_car.items()])
-    scopes = (
-        func.json_to_recordset(cast(literal(encoded_scopes.decode(), Text), JSON))
-        .table_valued(column("car_id", Uuid), column("since", DateTime(timezone=True)))
-        .render_derived(with_types=True)
-    )
+    scopes = build_since_table(since_by_car)
     # LATERAL makes this one index lookup per car, whatever the planner's statistics.
     rows = (
         select(model.id, model.car_id, model.start_at, model.end_at, *columns)
@@ -43,7 +38,7 @@ def lock_rows_since(
         .correlate(scopes)
         .lateral()
     )
-    for row in db.session.execute(select(rows).select_from(scopes).join(rows, literal(True))):
+    for row in db.session.execute(select(rows).select_from(scopes).join(rows, true())):
         rows_by_car[row.car_id].append(row)
     return rows_by_car
 
