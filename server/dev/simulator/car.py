@@ -78,6 +78,10 @@ class CarSimulator:
         return self.vehicle.now
 
     @property
+    def is_charging(self) -> bool:
+        return self._charger.state == "Charging"
+
+    @property
     def records(self) -> list[Record]:
         return list(self._client.records)
 

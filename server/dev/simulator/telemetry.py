@@ -7,6 +7,7 @@ from random import Random
 from typing import Any
 
 from dev.simulator.routes import Position
+from joulebook.tesla.telemetry_config import FIELD_RULES, RESEND_INTERVAL_SECONDS
 
 Record = dict[str, Any]
 FieldValue = bool | int | float | str | Position | list[str] | None
@@ -23,9 +24,9 @@ VALUE_KEYS = {
     "ChargeLimitSoc": "intValue",
     **dict.fromkeys(WINDOW_FIELDS.values(), "windowStateValue"),
 }
-INTERVAL_SECONDS = {"Odometer": 10, "Soc": 30, "RatedRange": 60, "OutsideTemp": 60}
-RESEND_INTERVAL_SECONDS = 300
-RESENT_FIELDS = ("Gear", "DetailedChargeState", "Soc", "Odometer", "Locked")
+# The other fields go out at once, or at the pace of the driving and charging samples.
+INTERVAL_SECONDS = {field: FIELD_RULES[field].interval_seconds for field in ("Odometer", "Soc", "RatedRange")}
+RESENT_FIELDS = {field for field, rule in FIELD_RULES.items() if rule.is_resent}
 
 
 def encode_value(field: str, value: FieldValue) -> dict[str, Any]:
