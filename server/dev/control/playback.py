@@ -20,6 +20,7 @@ from joulebook.services import get_now, get_services, get_settings
 from joulebook.telemetry.models import CarLogbook, PendingRange
 from joulebook.telemetry.processor import process_due_cars
 from joulebook.telemetry.scheduling import create_missing_logbooks, lock_logbooks
+from joulebook.telemetry.tasks import process_telemetry
 
 # An event that is over an hour old when the server learns of it raises no alert.
 MAX_BATCH_SECONDS = 30 * 60
@@ -83,6 +84,8 @@ def _deliver_batch(car_id: UUID, batch: list[Record]) -> None:
     set_clock(max(get_now(), _get_created_at(batch[-1])))
     _publish_records(batch)
     db.session.commit()
+    # The task that the consumer queued may have found the car still locked.
+    process_telemetry.delay()
     is_pending = select(exists().where(PendingRange.car_id == car_id))
     wait_until(lambda: not db.session.scalar(is_pending), "the worker to process the records")
 

@@ -26,6 +26,7 @@ from dev.control.users import create_user, find_user, seed_test_login
 from dev.mail_sink import MailSink
 from dev.simulator import CarSimulator
 from dev.simulator.alert_scenarios import ALERT_SCENARIOS
+from dev.simulator.local_time import get_next_local_time
 from dev.simulator.steps import apply_steps
 from joulebook.api.blueprints import create_public_blueprint
 from joulebook.api.errors import ApiError, NotFoundError

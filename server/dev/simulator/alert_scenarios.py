@@ -1,10 +1,11 @@
 """One scenario per alert type. Each clears its condition first, so that it can run repeatedly on any idle car."""
 
 from collections.abc import Callable
-from datetime import datetime, time, timedelta
+from datetime import time, timedelta
 from zoneinfo import ZoneInfo
 
 from dev.simulator.car import CarSimulator
+from dev.simulator.local_time import get_next_local_time
 from dev.simulator.routes import compute_offset
 from dev.simulator.vehicle import SAVED_LOCATION_RADIUS_KM
 
@@ -26,9 +27,8 @@ def _wait_for_reminder(car: CarSimulator, timezone: ZoneInfo) -> CarSimulator:
     home = car.vehicle.home
     if home and abs(compute_offset(car.vehicle.position, home)) > SAVED_LOCATION_RADIUS_KM:
         car.drive(to=home)
-    local_now = _drain_battery(car).park(minutes=1).now.astimezone(timezone)
-    day = local_now.date() + timedelta(days=local_now.time() >= REMINDER_TIME)
-    return car.park(until=datetime.combine(day, REMINDER_TIME, timezone) + timedelta(minutes=1))
+    _drain_battery(car).park(minutes=1)
+    return car.park(until=get_next_local_time(car.now, REMINDER_TIME, timezone) + timedelta(minutes=1))
 
 
 def _offer_next_update(car: CarSimulator) -> CarSimulator:
