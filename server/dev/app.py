@@ -7,8 +7,8 @@ from pydantic import AnyUrl
 
 from dev.clock import ClockReading, DevClock
 from dev.fake_tesla.settings import build_tesla_settings
-from dev.purchases import FakePurchaseVerifier
 from dev.ports import LOOPBACK_HOST, DevPorts
+from dev.purchases import FakePurchaseVerifier
 from dev.settings import DevSettings
 from joulebook.app import JoulebookApp, create_app, create_services
 from joulebook.services import Services, get_now

@@ -73,7 +73,9 @@ def run_alert_scenario(path: CarPath, body: AlertRequest) -> ClockReading:
     if body.type not in ALERT_SCENARIOS:
         raise ApiError(422, "invalid_request", f"type must be one of {', '.join(ALERT_SCENARIOS)}", field="type")
     car = _get_car(path)
-    return _run_simulation(car, lambda simulator: ALERT_SCENARIOS[body.type](simulator, car.user.zone_info), body.speedup)
+    return _run_simulation(
+        car, lambda simulator: ALERT_SCENARIOS[body.type](simulator, car.user.zone_info), body.speedup
+    )
 
 
 @blueprint.get("/dev/mail")

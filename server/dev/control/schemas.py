@@ -5,11 +5,11 @@ from pydantic import EmailStr, Field
 from dev.mail_sink import ReceivedEmail
 from dev.simulator import DEFAULT_HOME, Model
 from dev.simulator.steps import Step
+from dev.tariffs import SAMPLE_TARIFFS
 from joulebook.accounts.schemas import ConsentUpdate, HomeLocation, Units
 from joulebook.api.schemas import ApiModel, PathParameters, RequestBody, TimeOfDay
 from joulebook.billing.models import SubscriptionState
 from joulebook.tariffs.schemas import TariffDefinition
-from dev.tariffs import SAMPLE_TARIFFS
 
 DEFAULT_TIMEZONE = "Europe/Berlin"
 MAX_HISTORY_DAYS = 800
@@ -39,7 +39,7 @@ class UserOptions(RequestBody):
     home: HomeLocation | None = HomeLocation(lat=DEFAULT_HOME[0], lon=DEFAULT_HOME[1])
     quiet_hours: QuietHours | None = None
     tariffs: list[TariffDefinition] = SAMPLE_TARIFFS
-    cars: list[CarOptions] = [CarOptions()]
+    cars: list[CarOptions] = Field(default_factory=lambda: [CarOptions()])
 
 
 class DevCar(ApiModel):

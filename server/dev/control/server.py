@@ -9,11 +9,11 @@ from werkzeug.serving import make_server
 
 from dev.app import create_dev_services
 from dev.control.routes import blueprint
-from dev.settings import TEST_LOGIN_EMAIL
 from dev.fake_tesla.app import create_fake_tesla_app
 from dev.fake_tesla.state import FakeTeslaStore
 from dev.mail_sink import MailSink
 from dev.ports import LOOPBACK_HOST, DevPorts
+from dev.settings import TEST_LOGIN_EMAIL
 from joulebook.app import JoulebookApp, create_app
 from joulebook.services import Services
 

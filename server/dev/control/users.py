@@ -12,8 +12,6 @@ from dev.fake_tesla.links import attach_link
 from dev.settings import TEST_LOGIN_EMAIL
 from dev.simulator import Record, build_vin
 from dev.simulator.routine import Routine
-from joulebook.tariffs.schemas import TariffsUpdate
-from joulebook.tariffs.service import replace_tariffs
 from joulebook.accounts.models import User
 from joulebook.accounts.schemas import AccountUpdate
 from joulebook.accounts.service import apply_account_update
@@ -24,6 +22,8 @@ from joulebook.cars.models import Car
 from joulebook.database import db
 from joulebook.logbook.vehicles import decode_model_year, get_nominal_capacity_kwh
 from joulebook.services import get_now
+from joulebook.tariffs.schemas import TariffsUpdate
+from joulebook.tariffs.service import replace_tariffs
 from joulebook.telemetry.ingest import ingest_messages
 from joulebook.telemetry.processor import process_due_cars
 
