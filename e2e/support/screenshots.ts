@@ -42,7 +42,8 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await resizeViewport(page, viewport);
     const overflow = await measureScrollOverflow(page);
-    if (overflow > 0) {
+    const hasOpenSheet = (await page.getByRole('dialog').count()) > 0;
+    if (overflow > 0 && !hasOpenSheet) {
       await resizeViewport(page, { ...viewport, height: Math.min(viewport.height + overflow, MAX_HEIGHT) });
     }
     await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
