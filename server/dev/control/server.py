@@ -9,6 +9,7 @@ from werkzeug.serving import make_server
 
 from dev.app import create_dev_services
 from dev.control.routes import blueprint
+from dev.fake_tesla import control as fake_tesla_control
 from dev.fake_tesla.app import create_fake_tesla_app
 from dev.fake_tesla.state import FakeTeslaStore
 from dev.mail_sink import MailSink
@@ -24,6 +25,7 @@ def create_control_app(services: Services, mail_sink: MailSink) -> JoulebookApp:
     app.config.update(TRUSTED_HOSTS=["localhost", LOOPBACK_HOST], MAX_CONTENT_LENGTH=None)
     app.extensions["mail_sink"] = mail_sink
     app.register_api(blueprint)
+    app.register_api(fake_tesla_control.blueprint)
     return app
 
 
