@@ -25,7 +25,8 @@ def bundled_paths(platform, project_root, run_node, tmp_path_factory):
         *("expo/bin/cli", "export:embed", "--platform", platform, "--dev", "false", "--entry-file", "index.ts"),
         *("--bundle-output", directory / "main.js", "--sourcemap-output", directory / "main.map"),
     )
-    sources = json.loads((directory / "main.map").read_text())["sources"]
+    sections = json.loads((directory / "main.map").read_text())["sections"]
+    sources = [source for section in sections for source in section["map"]["sources"]]
     return [source.removeprefix(str(project_root)).lstrip(os.sep) for source in sources]
 
 
