@@ -76,9 +76,9 @@ def simulate_drive(target: Target, km: float, outage_seconds: float, destination
 @click.option("--minutes", type=float, help="Return after this time and leave the charge running.")
 @click.pass_obj
 def simulate_charge(target: Target, to_soc: int, is_dc: bool, minutes: float | None) -> None:
-    """Charge where the car is."""
-    step = {"step": "charge", "toSoc": to_soc, "isDc": is_dc, "minutes": minutes}
-    steps: list[Step] = [step] if minutes else [step, {"step": "unplug"}]
+    """Drive home and charge there, or fast-charge where the car is."""
+    steps: list[Step] = [] if is_dc else [{"step": "driveHome"}]
+    steps.append({"step": "charge", "toSoc": to_soc, "isDc": is_dc, "minutes": minutes})
     target.run_simulation("steps", {"steps": steps}, speedup=90 if is_dc else 400)
 
 

@@ -24,7 +24,7 @@ from joulebook.telemetry.tasks import process_telemetry
 
 # An event that is over an hour old when the server learns of it raises no alert.
 MAX_BATCH_SECONDS = 30 * 60
-PACED_BATCH_WALL_SECONDS = 0.5
+PACED_BATCH_WALL_SECONDS = 1
 MAX_PACED_IDLE_WALL_SECONDS = 2
 FREQUENT_TASK_INTERVAL = timedelta(minutes=1)
 WAIT_TIMEOUT_SECONDS = 30
@@ -50,11 +50,14 @@ def play_records(car_id: UUID, records: list[Record], end_at: datetime, speedup:
     batch_seconds = min(MAX_BATCH_SECONDS, speedup * PACED_BATCH_WALL_SECONDS) if speedup else MAX_BATCH_SECONDS
     create_missing_logbooks([car_id])
     db.session.commit()
+    previous_delivery_time = time.monotonic()
     for _, group in groupby(records, lambda record: _get_created_at(record).timestamp() // batch_seconds):
         batch = list(group)
         batch_end_at = _get_created_at(batch[-1])
         if speedup:
-            time.sleep(min(MAX_PACED_IDLE_WALL_SECONDS, max(0, (batch_end_at - get_now()).total_seconds()) / speedup))
+            wall_seconds = min(MAX_PACED_IDLE_WALL_SECONDS, (batch_end_at - get_now()).total_seconds() / speedup)
+            time.sleep(max(0, previous_delivery_time + wall_seconds - time.monotonic()))
+            previous_delivery_time = time.monotonic()
         _deliver_batch(car_id, batch)
         advance_clock(batch_end_at)
     advance_clock(end_at)

@@ -47,7 +47,7 @@ simulation_lock = Lock()
 def check_readiness() -> ClockReading:
     if not is_consumer_subscribed():
         raise ApiError(503, "consumer_unavailable", "The telemetry consumer has not started")
-    return get_clock()
+    return _read_clock()
 
 
 @blueprint.post("/dev/users")
@@ -86,7 +86,7 @@ def list_emails(query: MailQuery) -> Mailbox:
 
 @blueprint.get("/dev/clock")
 def get_clock() -> ClockReading:
-    return ClockReading(now=get_now())
+    return _read_clock()
 
 
 @blueprint.put("/dev/clock")
@@ -94,7 +94,7 @@ def put_clock(body: ClockReading) -> ClockReading:
     """A car does not follow the clock backwards, so set an earlier time before creating the user."""
     advance_clock(body.now)
     set_clock(body.now)
-    return get_clock()
+    return _read_clock()
 
 
 @blueprint.post("/dev/clock/advance")
@@ -103,7 +103,7 @@ def move_clock(body: ClockAdvance) -> ClockReading:
     if body.local_time is not None:
         until = get_next_local_time(until, body.local_time, ZoneInfo(body.timezone))
     advance_clock(until)
-    return get_clock()
+    return _read_clock()
 
 
 @blueprint.delete("/dev/data")
@@ -133,7 +133,11 @@ def _run_simulation(car: Car, simulate: Callable[[CarSimulator], object], speedu
         records = simulator.take_records()
         save_simulator(car, simulator)
         play_records(car.id, records, simulator.now, speedup)
-    return get_clock()
+    return _read_clock()
+
+
+def _read_clock() -> ClockReading:
+    return ClockReading(now=get_now())
 
 
 def _get_car(path: CarPath) -> Car:

@@ -20,7 +20,7 @@ from joulebook.auth.sessions import create_session
 from joulebook.billing.models import Subscription
 from joulebook.cars.models import Car
 from joulebook.database import db
-from joulebook.logbook.vehicles import decode_model_year, get_nominal_capacity_kwh
+from joulebook.logbook.vehicles import CarModel, decode_model_year, get_nominal_capacity_kwh
 from joulebook.services import get_now
 from joulebook.tariffs.schemas import TariffsUpdate
 from joulebook.tariffs.service import replace_tariffs
@@ -76,7 +76,7 @@ def _create_car(user: User, options: CarOptions) -> Car:
         name=options.name,
         model=options.model,
         model_year=model_year,
-        default_capacity_kwh=get_nominal_capacity_kwh(options.model, model_year, None),
+        default_capacity_kwh=get_nominal_capacity_kwh(CarModel(options.model), model_year, None),
         linked_at=start_at,
     )
     db.session.add(car)

@@ -6,8 +6,6 @@ from zoneinfo import ZoneInfo
 
 from dev.simulator.car import CarSimulator
 from dev.simulator.local_time import get_next_local_time
-from dev.simulator.routes import compute_offset
-from dev.simulator.vehicle import SAVED_LOCATION_RADIUS_KM
 
 REMINDER_TIME = time(21)
 
@@ -19,15 +17,12 @@ def _reset_battery(car: CarSimulator) -> CarSimulator:
 
 def _drain_battery(car: CarSimulator) -> CarSimulator:
     if car.vehicle.soc_pct < 30:
-        car.charge(30, is_dc=True)
+        car.unplug().charge(100, minutes=10, is_dc=True)
     return car.unplug().park(minutes=3).set_soc(15)
 
 
 def _wait_for_reminder(car: CarSimulator, timezone: ZoneInfo) -> CarSimulator:
-    home = car.vehicle.home
-    if home and abs(compute_offset(car.vehicle.position, home)) > SAVED_LOCATION_RADIUS_KM:
-        car.drive(to=home)
-    _drain_battery(car).park(minutes=1)
+    _drain_battery(car.drive_home()).park(minutes=1)
     return car.park(until=get_next_local_time(car.now, REMINDER_TIME, timezone) + timedelta(minutes=1))
 
 

@@ -115,6 +115,11 @@ class CarSimulator:
         self._drivetrain.follow_route(path, km, speed_kmh, wh_per_km, outage)
         return self
 
+    def drive_home(self) -> Self:
+        """Do nothing when the car is at home or has none."""
+        home = self.vehicle.home
+        return self if home is None or self.vehicle.is_located_at(home) else self.drive(to=home)
+
     def wait(self, *, seconds: float = 0, minutes: float = 0, hours: float = 0, until: datetime | None = None) -> Self:
         """Let time pass with no change of gear, driver or sleep state. A running charge continues."""
         end_time = self._compute_end_time(seconds + minutes * 60 + hours * 3600, until)

@@ -68,9 +68,9 @@ class Vehicle:
         return {
             "Odometer": round(self.odometer_km / KM_PER_MILE, 7),
             "Location": self.sensors.measure_position(self.position),
-            "LocatedAtHome": self._is_located_at(self.home),
-            "LocatedAtWork": self._is_located_at(self.work),
+            "LocatedAtHome": self.is_located_at(self.home),
+            "LocatedAtWork": self.is_located_at(self.work),
         }
 
-    def _is_located_at(self, position: Position | None) -> bool:
+    def is_located_at(self, position: Position | None) -> bool:
         return position is not None and abs(compute_offset(self.position, position)) < SAVED_LOCATION_RADIUS_KM
