@@ -6,6 +6,7 @@ import type { Car } from '@/api/cars/api';
 import { hasErrorCode } from '@/api/errors';
 import { useTeslaVehicles } from '@/api/tesla/hooks';
 import { Banner, Screen, Skeleton, SkeletonGroup } from '@/components';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { radius, spacing } from '@/theme';
 
 import { StepHeading } from './StepHeading';
@@ -15,6 +16,7 @@ import { VehiclePicker } from './VehiclePicker';
 interface ChooseCarsStepProps {
   header: ReactNode;
   accountId: string;
+  onBack(): void;
   onSignInAgain(): void;
   onLinked(cars: Car[]): void;
 }
@@ -24,6 +26,7 @@ export function ChooseCarsStep(props: ChooseCarsStepProps): ReactElement {
   const getErrorMessage = useLinkErrorMessage();
   const { data, error, isFetching, refetch } = useTeslaVehicles(props.accountId);
   const isExpired = hasErrorCode(error, 'link_expired');
+  useAndroidBack(props.onBack);
 
   if (data && !isExpired) {
     return <VehiclePicker {...props} vehicles={data} onRefresh={() => refetch({ throwOnError: true })} />;

@@ -88,6 +88,7 @@ export function LinkFlow({ carToReconnect, renderHeader, introActions, onDone }:
         <ChooseCarsStep
           header={renderHeader(showIntro)}
           accountId={step.accountId}
+          onBack={showIntro}
           onSignInAgain={startAuthorization}
           onLinked={(cars) => finishFlow(t('linked', { count: cars.length, name: cars[0]?.name }))}
         />

@@ -89,7 +89,7 @@ function NumberedStep({ stepNumber, text }: { stepNumber: number; text: string }
 }
 
 const styles = StyleSheet.create({
-  steps: { gap: spacing.md },
+  steps: { gap: spacing.md, marginBottom: spacing.sm },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stepNumber: {
     minWidth: 28,
