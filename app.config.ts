@@ -35,6 +35,15 @@ const config: ExpoConfig = {
     './plugins/withCarWidgets',
     'expo-font',
     'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Joulebook uses your location once, to place your home on the map.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
 };

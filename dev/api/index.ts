@@ -3,6 +3,7 @@ import { addAuthRoutes } from './fixtures/auth';
 import { addCarRoutes } from './fixtures/cars';
 import { addSubscriptionRoutes } from './fixtures/subscription';
 import { addSnapshotRoutes } from './fixtures/snapshots';
+import { addTariffRoutes } from './fixtures/tariffs';
 import { addTeslaRoutes } from './fixtures/tesla';
 import { addCheckRoutes } from './fixtures/checks';
 import { addTripRoutes } from './fixtures/trips';
@@ -18,6 +19,7 @@ export function createMemoryApi(): MemoryApi {
   addCarRoutes(api);
   addSubscriptionRoutes(api);
   addSnapshotRoutes(api);
+  addTariffRoutes(api);
   addTeslaRoutes(api);
   addCheckRoutes(api);
   addTripRoutes(api);

@@ -1,3 +1,4 @@
+import { nativeLocation } from '@/platform/nativeLocation';
 import { nativeSpeech } from '@/platform/nativeSpeech';
 import { type Adapters, systemClock } from '@/services';
 
@@ -16,6 +17,7 @@ export const browserAdapters: Adapters = {
   externalSurfaces: createMemorySurfaces(),
   DateTimePicker: TypedDateTimePicker,
   files: browserFiles,
+  location: nativeLocation,
   map: svgMap,
   network: browserNetwork,
   secureStorage: browserSecureStorage,

@@ -7,6 +7,7 @@ import type { MemoryApi } from '../api/memoryApi';
 import { FakeBackgroundTask } from '../standIns/FakeBackgroundTask';
 import { FakeFiles } from '../standIns/FakeFiles';
 import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
+import { FakeLocation } from '../standIns/FakeLocation';
 import { FakeNetwork } from '../standIns/FakeNetwork';
 import { FakeWebBrowser } from '../standIns/FakeWebBrowser';
 import { FakeSpeech } from '../standIns/FakeSpeech';
@@ -34,6 +35,7 @@ function createTestAdapters(): Adapters {
     externalSurfaces: createMemorySurfaces(),
     DateTimePicker: TypedDateTimePicker,
     files: new FakeFiles(),
+    location: new FakeLocation(),
     map: svgMap,
     network: new FakeNetwork(),
     secureStorage: createMemorySecureStorage(),

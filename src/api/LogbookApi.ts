@@ -4,6 +4,7 @@ import { type CarsApi, createCarsApi } from './cars/api';
 import { type ChecksApi, createChecksApi } from './checks/api';
 import type { HttpClient } from './http/client';
 import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
+import { createTariffsApi, type TariffsApi } from './tariffs/api';
 import { createTeslaApi, type TeslaApi } from './tesla/api';
 import { createTripsApi, type TripsApi } from './trips/api';
 
@@ -12,6 +13,7 @@ export interface LogbookApi {
   auth: AuthApi;
   cars: CarsApi;
   subscription: SubscriptionApi;
+  tariffs: TariffsApi;
   tesla: TeslaApi;
   checks: ChecksApi;
   trips: TripsApi;
@@ -23,6 +25,7 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
     auth: createAuthApi(http),
     cars: createCarsApi(http),
     subscription: createSubscriptionApi(http),
+    tariffs: createTariffsApi(http),
     tesla: createTeslaApi(http),
     checks: createChecksApi(http),
     trips: createTripsApi(http),

@@ -5,6 +5,7 @@ export const queryKeys = {
   cars: ['cars'],
   checks: ['checks'],
   subscription: ['subscription'],
+  tariffs: ['tariffs'],
   snapshots: ['snapshot'],
   snapshot: (carId: string | undefined) => ['snapshot', carId],
   /** The prefix of every car's logbook. Invalidate it after a change that affects costs or labels. */

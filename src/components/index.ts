@@ -19,6 +19,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconContainer';
 export * from './LightStatusBar';
+export * from './LoadError';
 export * from './MenuGroup';
 export * from './MenuRow';
 export * from './MonthHeader';

@@ -23,6 +23,10 @@ export type SignedOutParamList = {
 /** The screens of screens.ts, which open above the tabs. */
 export type DetailParamList = {
   CarSettings: { carId: string };
+  /** The live view while the session is active, and its detail afterwards. */
+  ChargeDetail: { chargeId: string };
+  HomePicker: undefined;
+  Tariffs: undefined;
   /** With `carId` it reconnects that car. */
   LinkCar: { carId?: string } | undefined;
   VoiceShortcuts: undefined;

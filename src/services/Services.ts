@@ -5,6 +5,7 @@ import type { LogbookApi } from '@/api/LogbookApi';
 import type { BackgroundTask } from '@/platform/backgroundTask';
 import type { DateTimePicker } from '@/platform/dateTimePicker';
 import type { Files } from '@/platform/files';
+import type { DeviceLocation } from '@/platform/location';
 import type { MapService } from '@/platform/map';
 import type { Network } from '@/platform/network';
 import type { SecureStorage } from '@/platform/secureStorage';
@@ -21,6 +22,7 @@ export interface Adapters {
   externalSurfaces: ExternalSurfaces;
   DateTimePicker: DateTimePicker;
   files: Files;
+  location: DeviceLocation;
   map: MapService;
   network: Network;
   secureStorage: SecureStorage;

@@ -1,6 +1,7 @@
 import { nativeBackgroundTask } from '@/platform/nativeBackgroundTask';
 import { NativeDateTimePicker } from '@/platform/NativeDateTimePicker';
 import { nativeFiles } from '@/platform/nativeFiles';
+import { nativeLocation } from '@/platform/nativeLocation';
 import { nativeMap } from '@/platform/nativeMap';
 import { nativeNetwork } from '@/platform/nativeNetwork';
 import { nativeSecureStorage } from '@/platform/nativeSecureStorage';
@@ -17,6 +18,7 @@ export const nativeAdapters: Adapters = {
   externalSurfaces: nativeSurfaces,
   DateTimePicker: NativeDateTimePicker,
   files: nativeFiles,
+  location: nativeLocation,
   map: nativeMap,
   network: nativeNetwork,
   secureStorage: nativeSecureStorage,
