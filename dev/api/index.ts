@@ -1,6 +1,7 @@
 import { addAccountRoutes } from './fixtures/account';
 import { addAuthRoutes } from './fixtures/auth';
 import { addCarRoutes } from './fixtures/cars';
+import { addChargeRoutes } from './fixtures/charges';
 import { addSubscriptionRoutes } from './fixtures/subscription';
 import { addSnapshotRoutes } from './fixtures/snapshots';
 import { addTariffRoutes } from './fixtures/tariffs';
@@ -17,6 +18,7 @@ export function createMemoryApi(): MemoryApi {
   addAccountRoutes(api);
   addAuthRoutes(api);
   addCarRoutes(api);
+  addChargeRoutes(api);
   addSubscriptionRoutes(api);
   addSnapshotRoutes(api);
   addTariffRoutes(api);

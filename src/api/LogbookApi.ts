@@ -2,6 +2,7 @@ import { type AccountApi, createAccountApi } from './account/api';
 import { type AuthApi, createAuthApi } from './auth/api';
 import { type CarsApi, createCarsApi } from './cars/api';
 import { type ChecksApi, createChecksApi } from './checks/api';
+import { type ChargesApi, createChargesApi } from './charges/api';
 import type { HttpClient } from './http/client';
 import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
 import { createTariffsApi, type TariffsApi } from './tariffs/api';
@@ -12,6 +13,7 @@ export interface LogbookApi {
   account: AccountApi;
   auth: AuthApi;
   cars: CarsApi;
+  charges: ChargesApi;
   subscription: SubscriptionApi;
   tariffs: TariffsApi;
   tesla: TeslaApi;
@@ -24,6 +26,7 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
     account: createAccountApi(http),
     auth: createAuthApi(http),
     cars: createCarsApi(http),
+    charges: createChargesApi(http),
     subscription: createSubscriptionApi(http),
     tariffs: createTariffsApi(http),
     tesla: createTeslaApi(http),

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components';
 import { TripsScreen } from '@/screens/trips/TripsScreen';
+import { CarScreen } from '@/screens/car/CarScreen';
 
 import { PendingTab } from './PendingTab';
 import type { TabParamList } from './types';
@@ -14,7 +15,7 @@ interface Tab {
 }
 
 export const tabs: Record<keyof TabParamList, Tab> = {
-  Car: { component: PendingTab, path: 'car', icon: 'car-sport-outline', activeIcon: 'car-sport' },
+  Car: { component: CarScreen, path: 'car', icon: 'car-sport-outline', activeIcon: 'car-sport' },
 
   Trips: { component: TripsScreen, path: 'trips', icon: 'map-outline', activeIcon: 'map' },
 
