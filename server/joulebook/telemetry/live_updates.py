@@ -4,6 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from joulebook.billing.service import has_entitlement
 from joulebook.cars.snapshots import convert_state_to_snapshot
 from joulebook.live import emit_to_user
 from joulebook.telemetry.runs import CarRun
@@ -14,6 +15,8 @@ def emit_live_updates(
 ) -> None:
     for run in runs:
         car = run.car
+        if not has_entitlement(car.user, now):
+            continue
         snapshot = convert_state_to_snapshot(car, run.fold.state, run.logbook.town, now)
         emit_to_user(car.user_id, "snapshot", {"carId": str(car.id), "snapshot": snapshot.model_dump(mode="json")})
         changed = ["trips"] if car.id in trip_car_ids else []

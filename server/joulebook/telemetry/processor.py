@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import or_, select, union, update
 from sqlalchemy.orm import contains_eager
 
+from joulebook.accounts.models import User
 from joulebook.alerts.events import store_alert_events
 from joulebook.cars.models import Car
 from joulebook.database import db
@@ -69,7 +70,7 @@ def _claim_cars(now: datetime, car_id: UUID | None = None) -> list[Claim]:
         select(CarLogbook, Car)
         .join(Car, Car.id == CarLogbook.car_id)
         .join(Car.user)
-        .options(contains_eager(Car.user))
+        .options(contains_eager(Car.user).joinedload(User.subscription))
         .where(CarLogbook.car_id == car_id if car_id else CarLogbook.car_id.in_(due_car_ids))
         .where(or_(CarLogbook.retry_at.is_(None), CarLogbook.retry_at <= now))
         .order_by(CarLogbook.processed_at.nulls_first())

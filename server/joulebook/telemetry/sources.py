@@ -29,8 +29,9 @@ class RedisSource:
     """Pub/Sub keeps nothing, so what is published while no consumer is connected is lost."""
 
     def __init__(self, url: str, namespace: str) -> None:
-        redis = Redis.from_url(url, health_check_interval=REDIS_HEALTH_CHECK_SECONDS)
-        self._subscription = redis.pubsub()
+        # The client closes its connections when it is garbage collected.
+        self._redis = Redis.from_url(url, health_check_interval=REDIS_HEALTH_CHECK_SECONDS)
+        self._subscription = self._redis.pubsub()
         self._subscription.psubscribe(f"{namespace}_V_*")
         # The first message confirms the subscription.
         self._subscription.get_message(timeout=REDIS_HEALTH_CHECK_SECONDS)
@@ -48,6 +49,7 @@ class RedisSource:
 
     def close(self) -> None:
         self._subscription.close()
+        self._redis.close()
 
 
 class KafkaSource:

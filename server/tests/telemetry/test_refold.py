@@ -1,0 +1,173 @@
+from datetime import datetime, timedelta
+from decimal import Decimal
+from random import Random
+
+import pytest
+from hypothesis import HealthCheck, given, settings
+from hypothesis import strategies as st
+
+from dev.simulator import CarSimulator
+from joulebook.cars.snapshots import build_snapshot
+from joulebook.database import db
+from joulebook.telemetry.models import TelemetryRecord
+from joulebook.telemetry.retention import purge_expired_records
+from joulebook.trips.points import load_trip_points
+from tests.factories import START_TIME, create_car
+from tests.telemetry.pipeline import deliver_new_records, deliver_records, load_rows, load_sessions, load_trips
+
+STEPS = {
+    "drive": lambda simulator: simulator.drive(km=1.5),
+    "drive_with_outage": lambda simulator: simulator.drive(km=3, outage_seconds=90),
+    "short_move": lambda simulator: simulator.drive(km=0.1).park(minutes=6),
+    "short_stop": lambda simulator: simulator.park(minutes=3),
+    "long_stop": lambda simulator: simulator.park(minutes=45),
+    "silence": lambda simulator: simulator.sleep(minutes=70),
+    "unrecorded_drive": lambda simulator: simulator.disconnect().drive(km=4).park(minutes=20).reconnect(),
+    "charge": lambda simulator: simulator.charge(minutes=6),
+    "fast_charge": lambda simulator: simulator.park().unplug().charge(minutes=4, is_dc=True).unplug(),
+    "interruption": lambda simulator: simulator.charge(minutes=3).interrupt_charge().wait(minutes=40),
+    "no_power": lambda simulator: simulator.plug_in(has_power=False).wait(minutes=40),
+}
+
+
+def describe_logbook(car, now):
+    def get_columns(row):
+        names = set(row.__table__.columns.keys()) - {"id", "car_id", "encoded_points", "encoded_outline"}
+        return {name: getattr(row, name) for name in names}
+
+    return {
+        "trips": [(get_columns(trip), load_trip_points(trip)) for trip in load_trips(car)],
+        "sessions": [get_columns(session) for session in load_sessions(car)],
+        "snapshot": build_snapshot(car, now).model_dump(exclude={"car_id"}),
+    }
+
+
+def get_created_at(record):
+    return datetime.fromisoformat(record["createdAt"])
+
+
+def split_records(records, first_at, last_at):
+    """Return the records outside of the period, and those within it."""
+    within = [record for record in records if first_at < get_created_at(record) <= last_at]
+    return [record for record in records if record not in within], within
+
+
+@settings(max_examples=20, suppress_health_check=[HealthCheck.function_scoped_fixture])
+@given(
+    step_names=st.lists(st.sampled_from(sorted(STEPS)), min_size=2, max_size=6),
+    max_delay_minutes=st.sampled_from([0, 2, 30, 7 * 24 * 60]),
+    seed=st.integers(0, 10_000),
+)
+def test_any_order_batching_and_duplication_give_same_logbook(user, clock, step_names, max_delay_minutes, seed):
+    random = Random(seed)
+    ordered_car, shuffled_car = create_car(user), create_car(user)
+    simulator = CarSimulator(vin=ordered_car.vin, soc_pct=20, seed=seed, has_noise=True, loss_rate=0.05)
+    for step_name in step_names:
+        STEPS[step_name](simulator)
+    records = [{**record, "vin": shuffled_car.vin} for record in simulator.records]
+    arrivals = [
+        (get_created_at(record) + timedelta(minutes=random.random() * max_delay_minutes), record)
+        for record in records + random.sample(records, len(records) // 4)
+    ]
+    arrivals.sort(key=lambda arrival: arrival[0])
+    clock.now = START_TIME
+
+    while arrivals:
+        batch_size = random.randint(1, 25)
+        batch, arrivals = arrivals[:batch_size], arrivals[batch_size:]
+        deliver_records([record for _, record in batch], batch[-1][0])
+    deliver_records(simulator.records, simulator.now)
+
+    assert describe_logbook(shuffled_car, clock.now) == describe_logbook(ordered_car, clock.now)
+
+
+def test_revised_trip_keeps_id_tags_and_note(car, simulator):
+    records = simulator.drive(km=6).park(minutes=6).records
+    deliver_records(records[:20], simulator.now + timedelta(hours=3))
+    [trip] = load_trips(car)
+    trip_id, trip.tags, trip.note = trip.id, ["work"], "Client visit"
+    db.session.commit()
+
+    deliver_records(records[20:], simulator.now)
+
+    [trip] = load_trips(car)
+    assert (trip.id, trip.tags, trip.note) == (trip_id, ["work"], "Client visit")
+    assert (trip.distance_km, trip.has_gaps) == (pytest.approx(6, abs=0.01), False)
+
+
+def test_recorded_trip_replaces_unrecorded_one_under_its_id(car, simulator):
+    simulator.drive(km=6).park(hours=1)
+    records, late_records = split_records(simulator.records, START_TIME, simulator.now)
+    deliver_records(records + simulator.wake().records[-1:], simulator.now)
+    [unrecorded_id] = [trip.id for trip in load_trips(car) if trip.is_unrecorded]
+
+    deliver_records(late_records, simulator.now)
+
+    assert [(trip.id, trip.is_unrecorded) for trip in load_trips(car)] == [(unrecorded_id, False)]
+
+
+def test_merged_trips_keep_tags_and_notes_of_both(car, simulator):
+    first_stop_at = simulator.drive(km=3).park(minutes=3).now
+    second_stop_at = simulator.drive(km=0.1).park(minutes=3).now
+    simulator.drive(km=2).park(minutes=6)
+    records, late_records = split_records(
+        simulator.records, first_stop_at - timedelta(seconds=1), second_stop_at - timedelta(seconds=1)
+    )
+    deliver_records(records, simulator.now)
+    for trip, name in zip(load_trips(car), ["first", "second"], strict=True):
+        trip.tags, trip.note = [name], name
+    db.session.commit()
+
+    deliver_records(late_records, simulator.now)
+
+    assert [(trip.tags, trip.note) for trip in load_trips(car)] == [(["first", "second"], "first\nsecond")]
+
+
+def test_deleted_trip_stays_deleted_and_gets_no_route_back(client, car, simulator):
+    records = simulator.drive(km=3).park(minutes=6).records
+    late_record = records.pop(10)
+    deliver_records(records, simulator.now)
+    [trip] = load_trips(car)
+    client.delete(f"/trips/{trip.id}")
+
+    deliver_records([late_record], simulator.now)
+
+    assert load_trips(car) == []
+    assert (trip.start_lat, load_trip_points(trip)) == (None, [])
+
+
+def test_revised_session_keeps_id_and_edited_rate(car, simulator):
+    records = simulator.charge(kwh=10, minutes=60).wait(minutes=3).records
+    deliver_records(records[:-20], simulator.now)
+    [session] = load_sessions(car)
+    session_id, session.override_rate, session.override_currency = session.id, Decimal("0.5"), "EUR"
+    db.session.commit()
+
+    deliver_records(records[:-21:-1], simulator.now)
+    deliver_records(simulator.sleep(hours=1).wake().records[-1:], simulator.now)
+
+    assert [(session.id, session.cost_amount) for session in load_sessions(car)] == [(session_id, 5)]
+
+
+def test_record_six_days_late_is_folded_in_after_purge(car, simulator):
+    deliver_new_records(simulator.drive(km=2).park(hours=48))
+    records = simulator.drive(km=3, speed_kmh=50).park(hours=6 * 24).take_records()
+    deliver_records(records[:10] + records[30:], simulator.now)
+    purge_expired_records()
+    had_gaps = [trip.has_gaps for trip in load_trips(car)]
+
+    deliver_records(records[10:30], simulator.now)
+
+    assert (had_gaps, [trip.has_gaps for trip in load_trips(car)]) == ([False, True], [False, False])
+
+
+def test_purge_deletes_expired_records_and_drops_older_arrivals(car, simulator):
+    records = simulator.drive(km=2).park(hours=8 * 24).records
+    late_record = records.pop(10)
+    deliver_records(records, simulator.now)
+
+    purge_expired_records()
+
+    assert len(load_rows(TelemetryRecord, TelemetryRecord.created_at)) <= 1
+    assert deliver_records([late_record], simulator.now) == {"expired": 1}
+    assert [trip.distance_km for trip in load_trips(car)] == pytest.approx([2], abs=0.01)
