@@ -75,7 +75,11 @@ test('a signed-out user is led to sign-in', async ({ page }) => {
 
 for (const { name, options, expected } of [
   { name: 'a car', options: { cars: [] }, expected: 'No car is linked yet.' },
-  { name: 'a subscription', options: { subscription: 'expired' as const }, expected: 'You need a trial or a subscription' },
+  {
+    name: 'a subscription',
+    options: { subscription: 'expired' as const },
+    expected: 'You need a trial or a subscription',
+  },
   { name: 'diagnostics consent', options: { consent: { diagnostics: false } }, expected: 'Turn on Diagnostics' },
 ]) {
   test(`the answer without ${name} says what to do`, async ({ page, app, server, allowConsoleError }) => {
