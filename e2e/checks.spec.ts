@@ -12,7 +12,7 @@ function getAnswer(page: Page) {
   return page.getByTestId('check-answer');
 }
 
-function chooseChip(page: Page, name: string) {
+function pressSheetButton(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
@@ -30,8 +30,8 @@ test('the sheet switches topic and car, in imperial units', async ({ page, app, 
   await app.open(user, '/check?topic=tires');
   await expect(getAnswer(page)).toHaveText(/^Aurora is .* \d\d psi/);
 
-  await chooseChip(page, 'Range');
-  await chooseChip(page, 'Comet');
+  await pressSheetButton(page, 'Range');
+  await pressSheetButton(page, 'Comet');
 
   await expect(getAnswer(page)).toHaveText(/^Comet is .* it was at 41%, with \d+ miles of range\.$/);
 });
@@ -59,7 +59,7 @@ test('an unknown topic or car gets a message', async ({ page, app, user }) => {
   await app.open(user, '/check?topic=weather&car=Nimbus');
   await expect(getAnswer(page)).toHaveText('No linked car is called “Nimbus”. Choose one below.');
 
-  await chooseChip(page, user.cars[0]!.name);
+  await pressSheetButton(page, user.cars[0]!.name);
 
   await expect(getAnswer(page)).toHaveText('Joulebook has no check called “weather”. Choose one below.');
 });
@@ -68,7 +68,7 @@ test('a signed-out user is led to sign-in', async ({ page }) => {
   await page.goto('/check?topic=status');
   await expect(getAnswer(page)).toHaveText('Sign in to Joulebook to check your car.');
 
-  await chooseChip(page, 'Sign in');
+  await pressSheetButton(page, 'Sign in');
 
   await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
 });
@@ -116,7 +116,7 @@ test('Voice and shortcuts speaks the answer to each phrase', async ({ page, app,
   for (const [phrase, expected] of Object.entries(expectedTextsByPhrase)) {
     await page.getByRole('button', { name: `${phrase} in Joulebook` }).click();
     await expect(getAnswer(page)).toContainText(expected);
-    await page.getByRole('button', { name: 'Close' }).click({ position: { x: 20, y: 20 } });
+    await pressSheetButton(page, 'Done');
     await expect(getAnswer(page)).toBeHidden();
   }
 

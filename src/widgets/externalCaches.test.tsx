@@ -13,7 +13,7 @@ import { clearSession, startSession } from '@/services/session';
 import { useSelectedCarStore } from '@/store/selectedCar';
 
 import { SIGNED_OUT_PROPS } from './baseProps';
-import { writeExternalCaches } from './externalCaches';
+import { clearRemovedCar, writeExternalCaches } from './externalCaches';
 import { useExternalCacheSync } from './useExternalCacheSync';
 import { useLiveActivity } from './useLiveActivity';
 
@@ -70,6 +70,17 @@ describe('while the app runs', () => {
 
     await waitFor(() => expect(getShownProps(adapters).cars[0].level.value).toBe('72'));
     expect(api.getRequests('get', '/checks').length - initialRequestCount).toBeLessThanOrEqual(2);
+  });
+
+  it('drops a removed car without a request, and keeps the others', async () => {
+    const api = createMemoryApi();
+    addCheckRoutes(api, { cars: [buildCarCheck(), buildCarCheck({ id: 'car-2', name: 'Comet' })] });
+    const { adapters, services } = await renderSync(api);
+
+    await act(() => clearRemovedCar(services, 'car-1'));
+
+    await waitFor(() => expect(getShownProps(adapters).cars).toEqual([expect.objectContaining({ name: 'Comet' })]));
+    expect(adapters.externalSurfaces.siriCache.write.mock.lastCall[2]).not.toContain('Aurora');
   });
 
   it("makes a newly selected car the widgets' and Siri's default", async () => {

@@ -1,4 +1,5 @@
 import { buildChecksUrl, type Checks } from '@/api/checks/api';
+import { queryKeys } from '@/api/queryKeys';
 import type { Services } from '@/services';
 import { useSelectedCarStore } from '@/store/selectedCar';
 
@@ -46,4 +47,13 @@ export function clearExternalCaches({ externalSurfaces, clock }: Services): Prom
     siriCache?.clear();
     await Promise.all([widgets.show(SIGNED_OUT_PROPS, clock.now()), chargeActivities.removeAll()]);
   });
+}
+
+/** Clears the external copies, and drops `carId` from the saved checks, from which the other cars are written again. */
+export async function clearRemovedCar(services: Services, carId: string): Promise<void> {
+  await clearExternalCaches(services);
+  services.queryClient.setQueryData<Checks>(
+    queryKeys.checks,
+    (checks) => checks && { ...checks, cars: checks.cars.filter(({ id }) => id !== carId) },
+  );
 }

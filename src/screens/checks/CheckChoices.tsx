@@ -60,6 +60,6 @@ function ChipGroup({ title, children }: { title: string; children: ReactNode }):
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
+  group: { gap: spacing.sm, paddingTop: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

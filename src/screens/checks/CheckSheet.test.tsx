@@ -8,7 +8,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { Checks } from '@/api/checks/api';
 import { queryKeys } from '@/api/queryKeys';
-import { type CheckRequest, closeCheck, openCheck } from '@/store/checkRequest';
+import { type CheckRequest, openCheck } from '@/store/checkRequest';
 import { useSelectedCarStore } from '@/store/selectedCar';
 
 import { CheckSheet } from './CheckSheet';
@@ -168,7 +168,7 @@ describe('speech', () => {
     await ask({ shouldSpeak: true });
     await screen.findByText(STATUS_ANSWER);
 
-    await act(async () => closeCheck());
+    await pressButton('Done');
 
     expect(speech.isSpeaking).toBe(false);
   });

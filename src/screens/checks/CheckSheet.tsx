@@ -10,7 +10,7 @@ import { SpokenText } from './SpokenText';
 
 /** Mount it once inside the navigation root; `openCheck` opens it. */
 export function CheckSheet({ isSignedOut = false }: { isSignedOut?: boolean }): ReactElement {
-  const { t } = useTranslation('checks');
+  const { t } = useTranslation(['checks', 'common']);
   const navigation = useNavigation();
   const request = useCheckRequestStore((state) => state.request);
 
@@ -26,7 +26,12 @@ export function CheckSheet({ isSignedOut = false }: { isSignedOut?: boolean }): 
   }
 
   return (
-    <BottomSheet visible={request !== null} title={t('sheet.title')} onClose={closeCheck}>
+    <BottomSheet
+      visible={request !== null}
+      title={t('sheet.title')}
+      action={{ label: t('common:actions.done'), onPress: closeCheck }}
+      onClose={closeCheck}
+    >
       {isSignedOut ? (
         <>
           <SpokenText text={t('messages.signedOut')} shouldSpeakOnMount={shownRequest?.shouldSpeak} />
