@@ -45,6 +45,8 @@ export interface MapViewProps {
   /** The camera fits these bounds inside `padding`, and moves again only when their values change. */
   bounds: GeoBounds;
   padding: EdgePadding;
+  /** The part of `padding.bottom` that other views cover. The map's attribution stays above it. */
+  coveredHeight?: number;
   polylines?: MapPolyline[];
   circle?: MapCircle;
   markers?: MapMarker[];

@@ -25,7 +25,10 @@ function toLatLng({ lat, lon }: GeoPoint): LatLng {
 function MapView(props: MapViewProps): ReactElement {
   const { bounds, padding, polylines = [], circle, markers = [], movingMarker, isInteractive, onPress } = props;
   const { south, west, north, east } = bounds;
-  const { top, right, bottom, left } = padding;
+  const { top, right, left } = padding;
+  const coveredHeight = props.coveredHeight ?? 0;
+  // Both SDKs add `mapPadding` to the padding of a fit.
+  const bottom = padding.bottom - coveredHeight;
   const { colors, isDark } = useTheme();
   const { width, height, onLayout } = useLayoutSize();
   const mapRef = useRef<NativeMapView>(null);
@@ -51,6 +54,7 @@ function MapView(props: MapViewProps): ReactElement {
         latitudeDelta: north - south,
         longitudeDelta: east - west,
       }}
+      mapPadding={{ top: 0, right: 0, bottom: coveredHeight, left: 0 }}
       loadingBackgroundColor={colors.surfaceVariant}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

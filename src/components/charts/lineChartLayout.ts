@@ -4,6 +4,7 @@ import { computeTicks, getAxisWidth, getIntervalCount, X_AXIS_HEIGHT } from './a
 import type { LineChartData, PlotArea } from './types';
 
 const EDGE_INSET = 8;
+const NEGLIGIBLE_DIP_FRACTION = 0.03;
 
 export const PERIOD_LABEL_HEIGHT = 22;
 
@@ -37,7 +38,7 @@ export function createAxis(ticks: number[], plot: PlotArea, formatTick: (value: 
 export function computeLineChartLayout(data: LineChartData, options: LayoutOptions): LineChartLayout {
   const { width, height, topInset, formatTick } = options;
   const leftValues = getLeftAxisValues(data);
-  const rightValues = [0, ...(data.secondarySeries?.points ?? []).map((point) => point.y)];
+  const rightValues = getRightAxisValues(data);
   const intervalCount = getIntervalCount(leftValues, rightValues);
   const leftTicks = computeTicks(leftValues, intervalCount);
   const rightTicks = data.secondarySeries && computeTicks(rightValues, intervalCount);
@@ -69,6 +70,13 @@ function getLeftAxisValues(data: LineChartData): number[] {
     ...(data.marginBand ?? []).flatMap((point) => [point.low, point.high]),
     ...(data.referenceLine ? [data.referenceLine.y] : []),
   ];
+}
+
+/** A slight dip below zero is drawn over the baseline rather than given an interval of its own. */
+function getRightAxisValues({ secondarySeries }: LineChartData): number[] {
+  const values = [0, ...(secondarySeries?.points ?? []).map((point) => point.y)];
+  const dipLimit = -NEGLIGIBLE_DIP_FRACTION * Math.max(...values);
+  return values.filter((value) => value >= 0 || value < dipLimit);
 }
 
 function getXExtent(data: LineChartData): [number, number] {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { EdgePadding, GeoBounds, GeoPoint, MapMarker, MapPolyline } from '@/platform/map';
+import type { GeoBounds, GeoPoint, MapMarker, MapPolyline, MapViewProps } from '@/platform/map';
 import { useTheme, type Colors } from '@/theme';
 import { computeBounds, computeHeading } from '@/utils/mercator';
 
@@ -15,7 +15,7 @@ const ROUTE_MARGIN_METERS = 50;
 /** The `navigate` glyph points north-east. */
 const ARROW_ICON_HEADING = 45;
 
-interface RouteMapProps extends MapFrameProps {
+interface RouteMapProps extends MapFrameProps, Pick<MapViewProps, 'padding' | 'coveredHeight'> {
   /** The stretches between gaps, with at least one point in all. */
   segments: RoutePoint[][];
   startLabel: string | null;
@@ -23,7 +23,6 @@ interface RouteMapProps extends MapFrameProps {
   formatGapLabel: (durationMs: number) => string;
   /** Epoch milliseconds. The replay marker is hidden at the start, where it would cover the start marker. */
   replayTime: SharedValue<number>;
-  padding: EdgePadding;
 }
 
 export function RouteMap(props: RouteMapProps): ReactElement {

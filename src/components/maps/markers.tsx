@@ -7,7 +7,8 @@ import { Text } from '../Text';
 
 const HALO_WIDTH = 9;
 const MAX_LABEL_WIDTH = 128;
-const LABEL_DISTANCE = 14;
+const VERTICAL_LABEL_DISTANCE = 14;
+const HORIZONTAL_LABEL_DISTANCE = 24;
 const LABEL_HEIGHT = 24;
 
 export type LabelPlacement = 'above' | 'below' | 'left' | 'right';
@@ -68,9 +69,9 @@ export function LabelMarker({ text, placement, isWarning = false }: LabelMarkerP
   );
 }
 
-const verticalBox = { height: 2 * (LABEL_DISTANCE + LABEL_HEIGHT) };
-const horizontalBox = { width: 2 * (LABEL_DISTANCE + MAX_LABEL_WIDTH) };
-const horizontalInset = MAX_LABEL_WIDTH + 2 * LABEL_DISTANCE;
+const verticalBox = { height: 2 * (VERTICAL_LABEL_DISTANCE + LABEL_HEIGHT) };
+const horizontalBox = { width: 2 * (HORIZONTAL_LABEL_DISTANCE + MAX_LABEL_WIDTH) };
+const horizontalInset = MAX_LABEL_WIDTH + 2 * HORIZONTAL_LABEL_DISTANCE;
 
 const placementStyles = StyleSheet.create({
   above: { ...verticalBox, justifyContent: 'flex-start' },

@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { spacing, useTheme } from '@/theme';
 import { convertFromKm } from '@/utils/units';
 
+import { buildEnergyCurve } from './timeline';
 import type { Replay } from './useTripDetail';
 
 interface TripChartCardProps {
@@ -29,10 +30,7 @@ export function TripChartCard({ trip, replay: { timeline, time }, style }: TripC
       ),
     [points, units.distance],
   );
-  const energyPoints = useMemo(
-    () => points.flatMap(({ time: x, energyKwh }) => (energyKwh === null ? [] : [{ x, y: energyKwh }])),
-    [points],
-  );
+  const energyPoints = useMemo(() => buildEnergyCurve(points), [points]);
   if (speedPoints.length < 2) return null;
 
   const hasEnergy = energyPoints.length > 1;

@@ -11,11 +11,11 @@ import { TripTitle } from '../TripTitle';
 import { ReplayBar } from './ReplayBar';
 import { DeleteTripButton, ExportTripButton } from './TripActions';
 import { TripChartCard } from './TripChartCard';
-import { formatTripPeriod } from './tripFigures';
+import { formatLevelChange, formatTripPeriod } from './tripFigures';
 import { TripMap } from './TripMap';
 import { TripNotesCard } from './TripNotesCard';
 import { RouteNotice, TripPlaceholder } from './TripPlaceholders';
-import { TripStats } from './TripStats';
+import { TripStatsRow } from './TripStats';
 import { useKeyboardScroll } from './useKeyboardScroll';
 import { useTripDetail, type TripDetailState } from './useTripDetail';
 
@@ -41,6 +41,7 @@ export function TripDetailPane({ carId, tripId }: { carId: string; tripId: strin
 
 function PaneContent({ trip, state }: { trip: Trip; state: TripDetailState }): ReactElement {
   const formatters = useFormatters();
+  const levelChange = formatLevelChange(trip, formatters);
   const { replay, isRouteLoading, hasRoute } = state;
   return (
     <>
@@ -49,6 +50,7 @@ function PaneContent({ trip, state }: { trip: Trip; state: TripDetailState }): R
           <TripTitle trip={trip} role="heading" variant="titleLarge" />
           <Text variant="bodySmall" color="textSecondary">
             {formatTripPeriod(trip, formatters)}
+            {!levelChange.isMissing && ` · ${levelChange.text}`}
           </Text>
           <TripBadges trip={trip} />
         </View>
@@ -67,7 +69,7 @@ function PaneContent({ trip, state }: { trip: Trip; state: TripDetailState }): R
         </View>
       )}
       <RouteNotice trip={trip} state={state} />
-      <TripStats trip={trip} variant="wide" />
+      <TripStatsRow trip={trip} />
       <View style={styles.cards}>
         {replay && <TripChartCard trip={trip} replay={replay} style={styles.chartCard} />}
         <TripNotesCard trip={trip} style={styles.notesCard} />

@@ -5,20 +5,17 @@ import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-n
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip } from '@/api/trips/api';
-import { IconButton, Screen, Skeleton, SkeletonGroup, Text } from '@/components';
-import { useFormatters } from '@/hooks/useFormatters';
+import { HeroSurface, IconButton, Screen, Skeleton, SkeletonGroup } from '@/components';
 import { layout, spacing, useTheme } from '@/theme';
 
-import { TripBadges } from '../TripBadges';
-import { TripTitle } from '../TripTitle';
 import { ReplayBar } from './ReplayBar';
 import { DeleteTripButton, ExportTripButton } from './TripActions';
 import { TripChartCard } from './TripChartCard';
-import { formatTripPeriod } from './tripFigures';
+import { TripHeading } from './TripHeading';
 import { TripMap } from './TripMap';
 import { TripNotesCard } from './TripNotesCard';
 import { RouteNotice } from './TripPlaceholders';
-import { TripStats } from './TripStats';
+import { TripStatsGrid } from './TripStats';
 import { useKeyboardScroll } from './useKeyboardScroll';
 import type { TripDetailState } from './useTripDetail';
 
@@ -71,13 +68,20 @@ export function TripDetailView({ trip, state, onBack }: TripDetailViewProps): Re
               trip={trip}
               replay={replay}
               padding={{ top: headerHeight + 36, right: 64, bottom: REPLAY_BAR_OVERLAP + 48, left: 64 }}
+              coveredHeight={REPLAY_BAR_OVERLAP}
               style={{ height: mapHeight }}
             />
           )}
           <View style={styles.column}>
             {replay && <ReplayBar replay={replay} style={styles.replayBar} />}
-            <TripHeading trip={trip} />
-            <TripStats trip={trip} variant="stacked" />
+            {hasMap ? (
+              <TripHeading trip={trip} style={styles.heading} />
+            ) : (
+              <HeroSurface>
+                <TripHeading trip={trip} />
+              </HeroSurface>
+            )}
+            <TripStatsGrid trip={trip} />
             <RouteNotice trip={trip} state={state} />
             {replay && <TripChartCard trip={trip} replay={replay} />}
             <TripNotesCard trip={trip} />
@@ -93,21 +97,6 @@ export function TripDetailView({ trip, state, onBack }: TripDetailViewProps): Re
         </View>
       </Screen>
     </SafeAreaInsetsContext>
-  );
-}
-
-function TripHeading({ trip }: { trip: Trip }): ReactElement {
-  const formatters = useFormatters();
-  return (
-    <View style={styles.heading}>
-      <View style={styles.titleRow}>
-        <TripTitle trip={trip} role="heading" variant="titleLarge" style={styles.title} />
-        <TripBadges trip={trip} />
-      </View>
-      <Text variant="bodySmall" color="textSecondary">
-        {formatTripPeriod(trip, formatters)}
-      </Text>
-    </View>
   );
 }
 
@@ -132,8 +121,6 @@ const styles = StyleSheet.create({
     gap: layout.cardGap,
     paddingHorizontal: layout.screenPadding,
   },
+  heading: { padding: spacing.xs, paddingBottom: 0 },
   replayBar: { marginTop: -REPLAY_BAR_OVERLAP },
-  heading: { gap: spacing.xs, marginTop: spacing.xs, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,20 +5,19 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Trip } from '@/api/trips/api';
 import { RouteMap } from '@/components/maps';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { EdgePadding } from '@/platform/map';
+import type { MapViewProps } from '@/platform/map';
 
 import { splitRoute } from '../routeSegments';
 import { getTripName } from '../tripName';
 import type { Replay } from './useTripDetail';
 
-interface TripMapProps {
+interface TripMapProps extends Pick<MapViewProps, 'padding' | 'coveredHeight'> {
   trip: Trip;
   replay: Replay;
-  padding: EdgePadding;
   style: StyleProp<ViewStyle>;
 }
 
-export function TripMap({ trip, replay: { timeline, time }, padding, style }: TripMapProps): ReactElement {
+export function TripMap({ trip, replay: { timeline, time }, ...mapProps }: TripMapProps): ReactElement {
   const { t } = useTranslation('trips');
   const { formatDuration } = useFormatters();
   const segments = useMemo(() => splitRoute(timeline.points), [timeline]);
@@ -30,8 +29,7 @@ export function TripMap({ trip, replay: { timeline, time }, padding, style }: Tr
       endLabel={trip.endAddr}
       formatGapLabel={(durationMs) => t('detail.gapLabel', { duration: formatDuration(durationMs / 1000).text })}
       replayTime={time}
-      padding={padding}
-      style={style}
+      {...mapProps}
     />
   );
 }

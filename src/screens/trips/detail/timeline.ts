@@ -1,5 +1,5 @@
 import type { TripDetail } from '@/api/trips/api';
-import type { Interval } from '@/components/charts';
+import type { ChartPoint, Interval } from '@/components/charts';
 
 /** A trip's points and gaps with times in epoch milliseconds. */
 export interface Timeline extends Interval {
@@ -19,4 +19,12 @@ export function buildTimeline({ points, gaps }: Pick<TripDetail, 'points' | 'gap
     points: timedPoints,
     gaps: gaps.map((gap) => ({ start: Date.parse(gap.startAt), end: Date.parse(gap.endAt) })),
   };
+}
+
+/** Points repeat the last charge level until the car sends another. Leaving the repeats out avoids a stepped curve. */
+export function buildEnergyCurve(points: Timeline['points']): ChartPoint[] {
+  return points.flatMap(({ time, energyKwh }, index) => {
+    const isRepeat = energyKwh === points[index - 1]?.energyKwh && index < points.length - 1;
+    return energyKwh === null || isRepeat ? [] : [{ x: time, y: energyKwh }];
+  });
 }

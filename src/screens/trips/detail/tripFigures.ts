@@ -1,19 +1,23 @@
 import { differenceInSeconds } from 'date-fns';
 
 import type { Trip } from '@/api/trips/api';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
 import { MISSING_QUANTITY, type Formatters, type Quantity } from '@/utils/formatters';
 
 export type FigureName =
   'distance' | 'duration' | 'energy' | 'cost' | 'efficiency' | 'averageSpeed' | 'topSpeed' | 'level' | 'outside';
 
-function formatLevelChange({ startSoc, endSoc }: Trip, { formatPercent }: Formatters): Quantity {
+export function formatLevelChange({ startSoc, endSoc }: Trip, { formatPercent }: Formatters): Quantity {
   if (startSoc === null || endSoc === null) return MISSING_QUANTITY;
   const prefix = `${formatPercent(startSoc).value} → `;
   const endLevel = formatPercent(endSoc);
   return { ...endLevel, value: prefix + endLevel.value, text: prefix + endLevel.text };
 }
 
-export function formatTripFigures(trip: Trip, formatters: Formatters, now: Date): Record<FigureName, Quantity> {
+export function useTripFigures(trip: Trip): Record<FigureName, Quantity> {
+  const formatters = useFormatters();
+  const now = useNow();
   // The times of an unrecorded trip are the contacts before and after it, not its own.
   const durationSeconds = trip.isUnrecorded ? null : Math.max(differenceInSeconds(trip.endAt ?? now, trip.startAt), 0);
   return {
