@@ -9,9 +9,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from joulebook.database import Base, CarForeignKey, UuidPrimaryKey
 from joulebook.logbook.capacity import ChargeMeasurement
+from joulebook.logbook.drafts import ChargeStatus
 from joulebook.tariffs.models import Tariff
 
-ChargeStatus = Literal["active", "completed", "interrupted", "no_power"]
 LocationType = Literal["home", "fast", "other"]
 CostSource = Literal["tariff", "kept_tariff", "rate", "total"]
 CostEditor = Literal["home_tariff", "fast_tariff", "session_cost"]

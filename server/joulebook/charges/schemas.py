@@ -8,8 +8,9 @@ from joulebook.api.pagination import PageQuery
 from joulebook.api.schemas import ApiModel, LocalMonth, Money, MoneyTotal, PathParameters, RequestBody, Timestamp
 from joulebook.battery.schemas import CapacityEstimateResponse
 from joulebook.cars.schemas import CarQuery
-from joulebook.charges.models import ChargeStatus, CostEditor, CostSource, LocationType
+from joulebook.charges.models import CostEditor, CostSource, LocationType
 from joulebook.logbook.capacity import ExclusionReason
+from joulebook.logbook.drafts import ChargeStatus
 from joulebook.logbook.money import round_amount
 from joulebook.logbook.tariff import WindowLabel
 from joulebook.tariffs.schemas import Currency, PricePerKwh

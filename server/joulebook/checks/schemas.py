@@ -6,7 +6,8 @@ from pydantic import Field
 from joulebook.accounts.schemas import Units
 from joulebook.api.schemas import ApiModel, Money, Timestamp
 from joulebook.cars.models import CarModel
-from joulebook.charges.models import ChargeStatus, LocationType
+from joulebook.charges.models import LocationType
+from joulebook.logbook.drafts import ChargeStatus
 from joulebook.logbook.car_state import CarActivity
 
 UnavailableReason = Literal["no_subscription", "no_car"]

@@ -8,6 +8,8 @@ from joulebook.logbook.state import LogbookState
 
 # After this long without a record the last power value is no longer trusted, and the curves have a gap.
 POWER_HOLD_SECONDS = 5 * 60
+# Short enough that the charge itself has hardly raised the SOC.
+WAKE_SOC_SECONDS = 30
 
 
 def record_session_readings(state: LogbookState, record: Record, silence_seconds: float) -> None:
@@ -20,6 +22,8 @@ def record_session_readings(state: LogbookState, record: Record, silence_seconds
     session.dc_counter.add_reading(signals.dc_energy_kwh)
     if signals.power_kw is not None:
         session.has_unreported_power = False
+    if signals.soc_pct is not None and _is_start_soc_stale(state, session, record.at):
+        session.start_soc = signals.soc_pct
 
     if session.stopped_at is None:
         session.power_integral_kwh += (session.power_kw or 0) * min(silence_seconds, POWER_HOLD_SECONDS) / 3600
@@ -30,6 +34,13 @@ def record_session_readings(state: LogbookState, record: Record, silence_seconds
         take_sample(state, session, session.stopped_at)
     elif state.is_charge_started and session.billed_counter.total_kwh > previous_total_kwh:
         session.has_unreported_power = True
+
+
+def _is_start_soc_stale(state: LogbookState, session: SessionDraft, at: UnixTime) -> bool:
+    """A waking car can report Charging before its SOC. A start from before the silence would skew the capacity."""
+    previous_reading = state.soc_baseline
+    is_old = previous_reading is not None and previous_reading.at < state.woke_at <= session.start_at
+    return is_old and at - state.woke_at <= WAKE_SOC_SECONDS
 
 
 def take_sample(state: LogbookState, session: SessionDraft, at: UnixTime, *, is_after_gap: bool = False) -> None:

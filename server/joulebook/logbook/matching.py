@@ -19,25 +19,22 @@ class Match(NamedTuple):
 
     # The row that the new span replaces.
     kept_index: int | None
-    # Every row that it overlaps, by decreasing overlap. Two or more mean a merge; one without kept_index, a split.
+    # Every row that it overlaps, best pair first. Two or more mean a merge; one without kept_index, a split.
     overlapping_indexes: list[int]
 
 
 def match_spans(
     new_spans: Sequence[Span], stored_spans: Sequence[Span], preferred_indexes: Sequence[int] = ()
 ) -> list[Match]:
-    """Return a Match per new span. A stored span is kept at most once: preferred ones first, then by overlap."""
+    """Return a Match per new span. A stored span is kept at most once.
+
+    Preferred spans are paired first, then those with the same start, then by decreasing overlap.
+    """
     pairs = [
-        (
-            stored_index not in preferred_indexes,
-            -overlap,
-            abs(new_span.start_at - stored_span.start_at),
-            new_index,
-            stored_index,
-        )
-        for new_index, new_span in enumerate(new_spans)
-        for stored_index, stored_span in enumerate(stored_spans)
-        if (overlap := _compute_overlap(new_span, stored_span)) is not None
+        (stored_index not in preferred_indexes, not _is_same_start(new, stored), -overlap, new_index, stored_index)
+        for new_index, new in enumerate(new_spans)
+        for stored_index, stored in enumerate(stored_spans)
+        if (overlap := _compute_overlap(new, stored)) is not None
     ]
     matches = [Match(None, []) for _ in new_spans]
     kept_indexes = set()
@@ -48,6 +45,10 @@ def match_spans(
             matches[new_index] = match._replace(kept_index=stored_index)
             kept_indexes.add(stored_index)
     return matches
+
+
+def _is_same_start(new_span: Span, stored_span: Span) -> bool:
+    return abs(new_span.start_at - stored_span.start_at) < TIME_TOLERANCE_SECONDS
 
 
 def _compute_overlap(new_span: Span, stored_span: Span) -> float | None:

@@ -25,6 +25,7 @@ def store_sessions(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
         ChargeSession,
         since_by_car,
         ChargeSession.encoded_curves,
+        ChargeSession.located_at_home,
         ChargeSession.override_currency,
         ChargeSession.locked_tariff_id,
     )
@@ -37,7 +38,10 @@ def store_sessions(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
             [index for index, row in enumerate(stored_rows) if row.override_currency or row.locked_tariff_id],
         )
         for session, match in zip(sessions, matches, strict=True):
-            rows.append(_build_row(run, session, None if match.kept_index is None else stored_rows[match.kept_index]))
+            row_id = uuid4() if match.kept_index is None else stored_rows[match.kept_index].id
+            # The row with a session's earlier samples starts with it, but an edited row can win the id.
+            earlier_row = next((row for row in stored_rows if row.start_at == to_datetime(session.start_at)), None)
+            rows.append({"id": row_id, **_build_columns(run, session, earlier_row)})
 
     stored_ids = {row.id for stored_rows in stored_rows_by_car.values() for row in stored_rows}
     delete_rows(ChargeSession, stored_ids - {row["id"] for row in rows})
@@ -51,10 +55,11 @@ def _get_scope_start(run: CarRun) -> datetime:
     return to_datetime(base_session.opened_at if base_session else run.fold.state.first_record_at or 0)
 
 
-def _build_row(run: CarRun, session: SessionDraft, stored_row: StoredRow | None) -> dict[str, Any]:
+def _build_columns(run: CarRun, session: SessionDraft, stored_row: StoredRow | None) -> dict[str, Any]:
     place = session.place if run.car.user.has_location_consent else Place(None, session.place.located_at_home)
+    # The erasure of location turns a session's coordinates into this flag, which no record can restore.
+    stored_located_at_home = stored_row.located_at_home if stored_row and place.position is None else None
     return {
-        "id": stored_row.id if stored_row else uuid4(),
         "car_id": run.car.id,
         "start_at": to_datetime(session.start_at),
         "end_at": to_optional_datetime(session.end_at),
@@ -72,7 +77,7 @@ def _build_row(run: CarRun, session: SessionDraft, stored_row: StoredRow | None)
         "lat": place.position.lat if place.position else None,
         "lon": place.position.lon if place.position else None,
         "label": find_place_label(place),
-        "located_at_home": place.located_at_home,
+        "located_at_home": stored_located_at_home if place.located_at_home is None else place.located_at_home,
         "encoded_curves": compress_rows(
             join_series([stored_row.encoded_curves] if stored_row else [], session.samples)
         ),

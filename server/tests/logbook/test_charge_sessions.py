@@ -102,6 +102,18 @@ def test_no_power_session_starts_again_when_power_arrives():
     assert (session.status, session.start_at) == ("active", pytest.approx(power_at, abs=2))
 
 
+def test_start_soc_from_before_silence_is_replaced_by_waking_reading():
+    simulator = CarSimulator(soc_pct=50).plug_in().sleep(hours=9)
+    wake_index = len(simulator.records)
+    simulator.send_values({"DetailedChargeState": "DetailedChargeStateCharging", "ACChargingPower": 7.0})
+    wake_record = simulator.records[wake_index]
+    wake_record["data"] = [item for item in wake_record["data"] if item["key"] != "Soc"]
+
+    [session] = build_logbook(simulator.set_soc(44).wait(seconds=31)).sessions
+
+    assert session.start_soc == 44
+
+
 def test_silence_marks_gap_and_does_not_end_session():
     simulator = CarSimulator(soc_pct=30).charge(minutes=10, kw=6).disconnect().wait(minutes=50).reconnect()
 

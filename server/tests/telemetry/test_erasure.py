@@ -8,6 +8,7 @@ from joulebook.telemetry.erasure import erase_consent_category
 from joulebook.telemetry.models import CarLogbook, Checkpoint, TelemetryRecord
 from joulebook.trips.models import TripPointChunk
 from joulebook.trips.points import load_trip_points
+from tests.folding import remove_fields
 from tests.telemetry.pipeline import deliver_new_records, deliver_records, load_rows, load_sessions, load_trips
 
 
@@ -52,6 +53,16 @@ def test_location_erasure_leaves_no_coordinate(user, car, simulator, late_record
         (None, None, "home")
     ]
     assert load_rows(TripPointChunk, TripPointChunk.first_index) == []
+
+
+def test_session_stays_at_home_after_location_erasure_without_cars_flag(user, car, simulator):
+    records = simulator.charge(kwh=1, minutes=10).unplug().take_records()
+    deliver_records(remove_fields(records, "LocatedAtHome"), simulator.now)
+    withdraw_and_give_consent_again(user, "location")
+
+    deliver_new_records(simulator.drive(km=1))
+
+    assert [session.location_type for session in load_sessions(car)] == ["home"]
 
 
 def test_trips_erasure_cannot_be_undone_and_later_trips_are_recorded(user, car, simulator, late_record):
