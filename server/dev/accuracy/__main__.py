@@ -21,7 +21,8 @@ COLUMNS = (
     "Sessions found",
     "Distance error",
     "Cost error",
-    "Largest health error",
+    "Health error, last day",
+    "Health error, worst day",
     "Capacity within margin",
 )
 
@@ -44,14 +45,15 @@ def format_matches(counts: MatchCounts) -> str:
 
 
 def format_cells(model: Model, accuracy: Accuracy) -> tuple[str, ...]:
-    health_error = accuracy.max_health_error_points
+    health_errors = accuracy.health_errors_points
     return (
         model,
         format_matches(accuracy.trips),
         format_matches(accuracy.sessions),
         f"{accuracy.distance_error_pct:+.3f}%",
         f"{accuracy.cost_error_pct:+.3f}%",
-        "no health figure" if health_error is None else f"{health_error:.2f} points",
+        f"{health_errors[-1]:.2f}" if health_errors else "none",
+        f"{max(health_errors):.2f}" if health_errors else "none",
         f"{accuracy.covered_estimate_count} of {accuracy.estimate_count}",
     )
 

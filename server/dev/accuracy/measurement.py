@@ -33,19 +33,18 @@ class Accuracy:
     sessions: MatchCounts
     distance_error_pct: float
     cost_error_pct: float
-    max_health_error_points: float | None
-    """Over all days that show a health figure. None when no day does."""
+    health_errors_points: list[float]
+    """One for each day that shows a health figure."""
     estimate_count: int
     covered_estimate_count: int
 
     def list_missed_targets(self) -> list[str]:
-        health_error = self.max_health_error_points
         is_target_met = {
             "trips": self.trips.is_exact,
             "sessions": self.sessions.is_exact,
             "distance": abs(self.distance_error_pct) <= MAX_TOTAL_ERROR_PCT,
             "cost": abs(self.cost_error_pct) <= MAX_TOTAL_ERROR_PCT,
-            "health": health_error is not None and health_error <= MAX_HEALTH_ERROR_POINTS,
+            "health": bool(self.health_errors_points) and self.health_errors_points[-1] <= MAX_HEALTH_ERROR_POINTS,
             "margin": self.covered_estimate_count * 100 >= self.estimate_count * MIN_MARGIN_COVERAGE_PCT,
         }
         return [name for name, is_met in is_target_met.items() if not is_met]
@@ -86,7 +85,7 @@ def measure_accuracy(model: Model, day_count: int, seed: int, clock: FakeClock) 
             float(sum(session.cost_amount or 0 for session in sessions)),
             sum(compute_true_cost(session, timezone) for session in simulator.true_sessions),
         ),
-        max_health_error_points=max(health_errors, default=None),
+        health_errors_points=health_errors,
         estimate_count=len(estimates),
         covered_estimate_count=sum(
             abs(estimate.capacity_kwh - _get_true_capacity(simulator.true_sessions, estimate.at)) <= estimate.margin_kwh

@@ -48,6 +48,18 @@ def reports_driving(signals: Signals) -> bool:
     return signals.gear != "P" and (signals.gear is not None or bool(signals.speed_kmh))
 
 
+def infer_park(state: LogbookState, record: Record) -> Record:
+    """Return record with gear P when the driver has left a standing car.
+
+    A parked car's gear soon turns invalid, so no resend repairs a P that was lost in transit.
+    """
+    signals = record.signals
+    has_driver_left = state.is_driving and signals.driver_seat_occupied is False
+    if has_driver_left and state.signals.speed_kmh == 0 and not reports_driving(signals):
+        return Record(record.at, replace(signals, gear="P"))
+    return record
+
+
 def reset_charge_signals(signals: Signals) -> None:
     """Apply what driving implies, because the end of a charge can be lost in transit."""
     signals.ac_power_kw = signals.dc_power_kw = 0.0

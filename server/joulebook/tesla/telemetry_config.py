@@ -45,7 +45,7 @@ FIELD_RULES: dict[str, FieldRule] = {
     "FastChargerPresent": ON_CHANGE,
     "ScheduledChargingPending": ON_CHANGE,
     "Locked": STATE,
-    "DriverSeatOccupied": ON_CHANGE,
+    "DriverSeatOccupied": STATE,
     **dict.fromkeys(("FdWindow", "FpWindow", "RdWindow", "RpWindow"), ON_CHANGE),
     "LocatedAtHome": FieldRule(1, min_firmware=FIELD_OPTIONS_FIRMWARE),
     "VehicleName": CONSTANT,

@@ -22,6 +22,13 @@ def test_stop_shorter_than_park_timeout_does_not_split_trip():
     assert (trip.distance_km, trip.has_gaps) == (pytest.approx(5, abs=0.01), False)
 
 
+def test_driver_leaving_standing_car_ends_trip_when_park_record_is_lost():
+    simulator = CarSimulator().drive(km=3).send_values({"DriverSeatOccupied": False, "Gear": None})
+    simulator.wait(minutes=12).drive(km=2).park(minutes=6)
+
+    assert get_distances(simulator) == pytest.approx([3, 2], abs=0.01)
+
+
 def test_stop_longer_than_park_timeout_splits_trip():
     simulator = CarSimulator().drive(km=3).park(minutes=6).drive(km=2).park(minutes=6)
 
