@@ -17,28 +17,27 @@ export function ChargeLevel({ status }: { status: CarStatus }): ReactElement {
 
   return (
     <View>
-      <View style={styles.figures}>
-        <View accessible style={styles.level}>
-          <Text variant="overline" color="textSecondary">
-            {t('hero.chargeLevel')}
-          </Text>
-          {isLoading ? (
-            <Skeleton width={112} height={64} />
-          ) : (
-            <Value variant="displayLarge" quantity={formatPercent(snapshot?.socPct)} />
-          )}
+      <Text variant="overline" color="textSecondary">
+        {t('hero.chargeLevel')}
+      </Text>
+      {isLoading ? (
+        <Skeleton width={112} height={64} style={styles.figures} />
+      ) : (
+        <View style={styles.figures}>
+          <Value variant="displayLarge" quantity={formatPercent(snapshot?.socPct)} />
+          <View accessible>
+            <Text variant="overline" color="textSecondary" align="right" style={styles.rangeLabel}>
+              {t('hero.range')}
+            </Text>
+            <Value
+              variant="headline"
+              align="right"
+              quantity={formatDistance(snapshot?.rangeKm, 0)}
+              style={styles.range}
+            />
+          </View>
         </View>
-        <View accessible style={styles.range}>
-          <Text variant="overline" color="textSecondary">
-            {t('hero.range')}
-          </Text>
-          {isLoading ? (
-            <Skeleton width={84} height={32} />
-          ) : (
-            <Value variant="headline" quantity={formatDistance(snapshot?.rangeKm, 0)} />
-          )}
-        </View>
-      </View>
+      )}
       <ProgressBar
         label={t('hero.chargeLevel')}
         percent={snapshot?.socPct ?? null}
@@ -59,9 +58,10 @@ export function ChargeLevel({ status }: { status: CarStatus }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', marginBottom: spacing.md },
-  level: { gap: 6 },
-  range: { alignItems: 'flex-end', gap: spacing.xs, paddingBottom: spacing.xs },
+  figures: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', marginVertical: 6 },
+  // Out of the flow, so that the two figures share a baseline.
+  rangeLabel: { position: 'absolute', right: 0, bottom: '100%', marginBottom: 2 },
+  range: { minWidth: 100 },
   footer: {
     minHeight: 24,
     flexDirection: 'row',

@@ -124,8 +124,9 @@ function Reading({ label, value, isFault, faultLabel, align, age }: ReadingProps
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   body: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
-  side: { flex: 1, gap: spacing.xxl },
-  reading: { gap: 2 },
+  side: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
+  // The minimum height fits a label of two lines, so that values stay level when only one side wraps.
+  reading: { minHeight: 60, justifyContent: 'flex-end', gap: 2 },
   valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   alignRight: { justifyContent: 'flex-end' },
   missing: { paddingVertical: spacing.xs },

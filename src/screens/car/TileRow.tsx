@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '@/theme';
 
-export const VALUE_TILE_WIDTH = 136;
+export const VALUE_TILE_WIDTH = 152;
 export const CORNER_TILE_WIDTH = 272;
 
 interface TileRowProps {
