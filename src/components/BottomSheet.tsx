@@ -5,7 +5,15 @@ import {
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -57,6 +65,16 @@ export function BottomSheet({
     if (visible) sheetRef.current?.present();
     else sheetRef.current?.dismiss();
   }, [visible]);
+
+  // The portal would otherwise keep an open sheet on screen after its owner unmounts.
+  useLayoutEffect(
+    () => () => {
+      if (!isPresentedRef.current) return;
+      isPresentedRef.current = false;
+      sheetRef.current?.dismiss();
+    },
+    [],
+  );
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

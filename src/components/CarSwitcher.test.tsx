@@ -33,7 +33,7 @@ test('selects the pressed car', async () => {
 test('"Add a car" opens the link flow', async () => {
   const { getCurrentRoute } = await openSwitcher();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Add a car' }));
+  await userEvent.press(screen.getByRole('button', { name: /Add a car/ }));
 
   expect(getCurrentRoute()?.name).toBe('LinkCar');
 });

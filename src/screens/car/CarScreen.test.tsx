@@ -25,6 +25,7 @@ async function renderCar(snapshot: SnapshotOverrides = {}) {
   addSnapshotRoutes(api, snapshot);
   const rendered = await renderScreen(<CarScreen />, { api, routes: ROUTES });
   await screen.findByHintText('Refreshes without waking the car');
+  await waitFor(() => expect(rendered.services.queryClient.isFetching()).toBe(0));
   return rendered;
 }
 

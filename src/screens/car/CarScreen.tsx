@@ -16,7 +16,7 @@ export function CarScreen(): ReactElement {
   const car = useSelectedCar();
   const isTablet = useIsTablet();
   if (!car) return <Screen />;
-  return isTablet ? <TabletLayout key={car.id} car={car} /> : <PhoneLayout key={car.id} car={car} />;
+  return isTablet ? <TabletLayout car={car} /> : <PhoneLayout car={car} />;
 }
 
 function PhoneLayout({ car }: { car: Car }): ReactElement {
