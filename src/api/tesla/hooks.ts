@@ -8,6 +8,7 @@ import {
 
 import { useServices } from '@/services';
 import { useSelectedCarStore } from '@/store/selectedCar';
+import { clearRemovedCar } from '@/widgets/externalCaches';
 
 import type { Car } from '../cars/api';
 import { queryKeys } from '../queryKeys';
@@ -86,13 +87,15 @@ export function useCheckLink(carId: string): UseMutationResult<CarLinkList, Erro
 }
 
 export function useRemoveCar(carId: string): UseMutationResult<void, Error, void> {
-  const { api, queryClient } = useServices();
+  const services = useServices();
+  const { api, queryClient } = services;
   return useMutation({
     mutationFn: () => api.tesla.removeCar(carId),
     onSuccess: () => {
       queryClient.setQueryData<Car[]>(queryKeys.cars, (cars) => cars?.filter(({ id }) => id !== carId));
       // The offline copy must not keep the erased car's trips and positions.
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(carId) });
+      void clearRemovedCar(services, carId);
     },
     onSettled: () => refreshCarsAndLinks(queryClient),
   });
