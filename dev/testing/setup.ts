@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { useCheckRequestStore } from '@/store/checkRequest';
 import { useConnectionStore } from '@/store/connection';
 import { clearNoteDrafts } from '@/store/noteDrafts';
+import { useAutoStartStore } from '@/store/liveActivityAutoStart';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { useSessionStore } from '@/store/session';
 import { useThemeStore } from '@/store/theme';
@@ -11,6 +12,7 @@ import { useThemeStore } from '@/store/theme';
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
+  useAutoStartStore.setState(useAutoStartStore.getInitialState());
   useCheckRequestStore.setState(useCheckRequestStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useSelectedCarStore.setState(useSelectedCarStore.getInitialState());

@@ -28,6 +28,7 @@ export * from './Screen';
 export * from './ScreenHeader';
 export * from './SegmentedControl';
 export * from './Skeleton';
+export * from './SkeletonCards';
 export * from './Slider';
 export * from './Stat';
 export * from './StatusBadge';

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components';
+import { ChargingScreen } from '@/screens/charging/ChargingScreen';
 import { TripsScreen } from '@/screens/trips/TripsScreen';
 import { CarScreen } from '@/screens/car/CarScreen';
 
@@ -19,7 +20,7 @@ export const tabs: Record<keyof TabParamList, Tab> = {
 
   Trips: { component: TripsScreen, path: 'trips', icon: 'map-outline', activeIcon: 'map' },
 
-  Charging: { component: PendingTab, path: 'charges', icon: 'flash-outline', activeIcon: 'flash' },
+  Charging: { component: ChargingScreen, path: 'charges', icon: 'flash-outline', activeIcon: 'flash' },
 
   Insights: { component: PendingTab, path: 'insights', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
 

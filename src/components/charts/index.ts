@@ -6,4 +6,5 @@ export { getGapEndpoints, splitAtGaps } from './gaps';
 export { LineChart, type LineChartProps } from './LineChart';
 export { StackedBar, type StackedSegment } from './StackedBar';
 export type { ChartPoint, Interval, MarginPoint, PeriodBand } from './types';
+export { useRevealProgress } from './useRevealProgress';
 export { useScrubGesture } from './useScrubGesture';

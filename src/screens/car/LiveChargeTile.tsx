@@ -23,7 +23,7 @@ export function LiveChargeTile({ carId, source }: { carId: string; source: DataS
       tone="success"
       title={t('liveCharge.title')}
       freshness={{ updatedAt: charge.lastSampleAt, source }}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Charging' })}
+      onPress={() => navigation.navigate('ChargeDetail', { chargeId: charge.id })}
     >
       <View style={styles.stats}>
         <Stat label={t('liveCharge.power')} quantity={formatPower(charge.powerKw)} style={styles.stat} />

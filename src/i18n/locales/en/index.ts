@@ -1,5 +1,6 @@
 export { default as app } from './app.json';
 export { default as car } from './car.json';
+export { default as charging } from './charging.json';
 export { default as charts } from './charts.json';
 export { default as checks } from './checks.json';
 export { default as common } from './common.json';

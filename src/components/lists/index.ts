@@ -1,0 +1,2 @@
+export { ListDetailScreen, usePaneSelection } from './ListDetailScreen';
+export { MonthList, type MonthListQuery } from './MonthList';
