@@ -80,7 +80,7 @@ export function HomePickerScreen(): ReactElement {
         visible={isRemovalOpen}
         title={t('picker.removeTitle')}
         message={t('picker.removeMessage')}
-        confirmLabel={t('picker.remove')}
+        confirmLabel={t('picker.removeConfirm')}
         loading={isPending}
         error={errorMessage}
         onConfirm={() => saveHome(null)}
