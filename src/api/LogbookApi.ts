@@ -1,9 +1,11 @@
 import { type AccountApi, createAccountApi } from './account/api';
 import { type AuthApi, createAuthApi } from './auth/api';
+import { type BatteryApi, createBatteryApi } from './battery/api';
 import { type CarsApi, createCarsApi } from './cars/api';
 import { type ChecksApi, createChecksApi } from './checks/api';
 import { type ChargesApi, createChargesApi } from './charges/api';
 import type { HttpClient } from './http/client';
+import { createInsightsApi, type InsightsApi } from './insights/api';
 import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
 import { createTariffsApi, type TariffsApi } from './tariffs/api';
 import { createTeslaApi, type TeslaApi } from './tesla/api';
@@ -12,8 +14,10 @@ import { createTripsApi, type TripsApi } from './trips/api';
 export interface LogbookApi {
   account: AccountApi;
   auth: AuthApi;
+  battery: BatteryApi;
   cars: CarsApi;
   charges: ChargesApi;
+  insights: InsightsApi;
   subscription: SubscriptionApi;
   tariffs: TariffsApi;
   tesla: TeslaApi;
@@ -25,8 +29,10 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
   return {
     account: createAccountApi(http),
     auth: createAuthApi(http),
+    battery: createBatteryApi(http),
     cars: createCarsApi(http),
     charges: createChargesApi(http),
+    insights: createInsightsApi(http),
     subscription: createSubscriptionApi(http),
     tariffs: createTariffsApi(http),
     tesla: createTeslaApi(http),

@@ -4,6 +4,7 @@ export const queryKeys = {
   account: ['account'],
   cars: ['cars'],
   checks: ['checks'],
+  energyZones: ['energyZones'],
   subscription: ['subscription'],
   tariffs: ['tariffs'],
   snapshots: ['snapshot'],
