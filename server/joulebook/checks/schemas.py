@@ -7,8 +7,8 @@ from joulebook.accounts.schemas import Units
 from joulebook.api.schemas import ApiModel, Money, Timestamp
 from joulebook.cars.models import CarModel
 from joulebook.charges.models import LocationType
-from joulebook.logbook.drafts import ChargeStatus
 from joulebook.logbook.car_state import CarActivity
+from joulebook.logbook.drafts import ChargeStatus
 
 UnavailableReason = Literal["no_subscription", "no_car"]
 
