@@ -95,22 +95,34 @@ test('a replay advances until it is paused', async ({ page, app, server, user })
   await expect(page.getByRole('button', { name: 'Play the trip' })).toBeVisible();
 });
 
-test('a note typed offline survives a restart and is sent on reconnecting', async ({ page, app, server, user }) => {
-  await recordTrip(server, user, { km: 3 });
-  await app.open(user, '/trips');
-  await page.getByTestId('trip-row').click();
-  await expect(page.getByRole('slider')).toBeVisible();
-  await app.setAirplaneMode(true);
-  const note = page.getByRole('textbox', { name: 'Note' });
-  await note.fill('Picnic with the kids');
-  await expect(page.getByText('Kept on this device')).toBeVisible();
+test.describe('a note typed offline', () => {
+  const NOTE = 'Picnic with the kids';
 
-  await page.reload();
-  await expect(note).toHaveValue('Picnic with the kids');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await app.setAirplaneMode(false);
+  test.beforeEach(async ({ page, app, server, user }) => {
+    await recordTrip(server, user, { km: 3 });
+    await app.open(user, '/trips');
+    await page.getByTestId('trip-row').click();
+    await expect(page.getByRole('slider')).toBeVisible();
+    await app.setAirplaneMode(true);
+    await page.getByRole('textbox', { name: 'Note' }).fill(NOTE);
+    await expect(page.getByText('Kept on this device')).toBeVisible();
+  });
 
-  await expect.poll(async () => (await getNewestTrip(server, user)).note).toBe('Picnic with the kids');
+  test('survives a restart', async ({ page }) => {
+    await page.reload();
+
+    await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue(NOTE);
+  });
+
+  test('is sent on reconnecting, after its screen was left', async ({ page, app, server, user }) => {
+    const failedSave = page.waitForEvent('requestfailed', (request) => request.method() === 'PATCH');
+    await page.getByRole('button', { name: 'Back' }).click();
+    await failedSave;
+
+    await app.setAirplaneMode(false);
+
+    await expect.poll(async () => (await getNewestTrip(server, user)).note).toBe(NOTE);
+  });
 });
 
 test('scrolling loads older trips until the first one', async ({ page, app, server }) => {

@@ -1,3 +1,5 @@
+import './browserTextInputState';
+
 import { nativeLocation } from '@/platform/nativeLocation';
 import { nativeSpeech } from '@/platform/nativeSpeech';
 import { type Adapters, systemClock } from '@/services';
