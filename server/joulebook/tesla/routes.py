@@ -6,10 +6,8 @@ from joulebook.api.blueprints import create_entitled_blueprint, create_public_bl
 from joulebook.api.errors import ApiError, ErrorResponse, build_error_response
 from joulebook.api.rate_limits import limiter
 from joulebook.auth.sessions import get_current_user
-from joulebook.cars.removal import remove_car
 from joulebook.cars.schemas import CarList, CarPath, CarResponse
 from joulebook.cars.service import get_user_car
-from joulebook.database import db
 from joulebook.services import get_settings
 from joulebook.tesla.authorization import complete_authorization, start_authorization
 from joulebook.tesla.errors import InvalidCodeError, LinkExpiredError, MissingScopeError, TeslaError
@@ -23,7 +21,6 @@ from joulebook.tesla.schemas import (
     TeslaAuthorizationResult,
     TeslaVehicleList,
 )
-from joulebook.tesla.service import unlink_car
 from joulebook.tesla.status import check_link, describe_account, list_links, list_vehicles
 
 TESLA_REQUEST_LIMIT = "30 per minute"
@@ -80,15 +77,6 @@ def check_car_link(path: CarPath) -> CarLinkList:
 def list_car_links() -> CarLinkList:
     """Return each car's link status as of the last sync."""
     return list_links(get_current_user())
-
-
-@links_blueprint.delete("/cars/<uuid:car_id>", responses={204: None})
-def delete_car(path: CarPath) -> None:
-    """Unlink the car and erase its trips, charge sessions and battery history."""
-    car = get_user_car(get_current_user(), path.car_id)
-    unlink_car(car)
-    remove_car(car)
-    db.session.commit()
 
 
 @partner_blueprint.get("/.well-known/appspecific/com.tesla.3p.public-key.pem", doc_ui=False)
