@@ -155,7 +155,7 @@ describe('finished session', () => {
     await renderFinished();
 
     expect(await screen.findByTestId('cost-breakdown')).toHaveTextContent(
-      /Summer tariff.*Peak · 20:00–21:00.*11\.0 kWh × €0\.40.*€4\.40.*Off-peak · 21:00–23:12.*€4\.64.*Total.*€9\.04/,
+      /Summer tariff.*Peak · 20:00–21:00.*11\.00 kWh × €0\.40.*€4\.40.*Off-peak · 21:00–23:12.*€4\.64.*Total.*€9\.04/,
     );
   });
 

@@ -10,7 +10,7 @@ interface ChargeText {
   /** Marked with ≈ when it is estimated. */
   energy: Quantity;
   cost: Quantity;
-  /** Missing for an unrecorded session, whose times only bound the charge. */
+  /** Missing when no power flowed, and for an unrecorded session, whose times only bound the charge. */
   duration: Quantity;
 }
 
@@ -18,6 +18,7 @@ export function useChargeText(charge: ChargeSummary): ChargeText {
   const { t } = useTranslation('charging');
   const { formatDuration, formatEnergy, formatMoney } = useFormatters();
   const { label, locationType, startAt, endAt, isUnrecorded, energyEstimated } = charge;
+  const hasDuration = !isUnrecorded && charge.status !== 'no_power';
 
   function markEstimate(quantity: Quantity): Quantity {
     if (!energyEstimated || quantity.isMissing) return quantity;
@@ -29,6 +30,6 @@ export function useChargeText(charge: ChargeSummary): ChargeText {
     name: label ?? t(`defaultName.${locationType}`),
     energy: markEstimate(formatEnergy(charge.energyAddedKwh)),
     cost: formatMoney(charge.costAmount, charge.currency),
-    duration: formatDuration(endAt && !isUnrecorded ? differenceInSeconds(endAt, startAt) : null),
+    duration: formatDuration(endAt && hasDuration ? differenceInSeconds(endAt, startAt) : null),
   };
 }

@@ -11,6 +11,9 @@ import { WINDOW_COLORS } from '../../tariffs/windowColors';
 import { CardHeader } from '../CardHeader';
 import { hasTimeOfUsePrices } from '../curves';
 
+/** With one digit, energy × price would visibly differ from the amount. */
+const ENERGY_FRACTION_DIGITS = 2;
+
 export function CostBreakdownCard({ charge }: { charge: ChargeDetail }): ReactElement | null {
   const { t } = useTranslation(['charging', 'tariffs']);
   const { colors } = useTheme();
@@ -37,7 +40,7 @@ export function CostBreakdownCard({ charge }: { charge: ChargeDetail }): ReactEl
             </Text>
             <Text variant="caption" color="textSecondary">
               {t('breakdown.product', {
-                energy: formatEnergy(energyKwh).text,
+                energy: formatEnergy(energyKwh, ENERGY_FRACTION_DIGITS).text,
                 price: formatPrice(pricePerKwh, currency).text,
               })}
             </Text>

@@ -1,6 +1,6 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -24,6 +24,8 @@ const HEIGHT = 244;
 const TICK_PERCENTS = Array.from({ length: 41 }, (_, index) => index * 2.5);
 const LIMIT_LABEL_RADIUS = RADIUS + 30;
 const LIMIT_LABEL_WIDTH = 40;
+/** With the limit label at either side. */
+const OUTER_WIDTH = 2 * LIMIT_LABEL_RADIUS + LIMIT_LABEL_WIDTH + 8;
 
 function getPoint(percent: number, radius: number): { x: number; y: number } {
   'worklet';
@@ -59,13 +61,14 @@ export function ChargeGauge({ percent, limitPercent, variant, children }: Charge
   const { t } = useTranslation('charging');
   const { colors } = useTheme();
   const { formatPercent } = useFormatters();
+  const scale = Math.min(1, useWindowDimensions().width / OUTER_WIDTH);
   const gradientId = useId();
   const [startColor, endColor] = progressGradients[variant];
   const limitText = formatPercent(limitPercent).text;
   const arcProps = { fill: 'none', strokeWidth: STROKE_WIDTH, strokeLinecap: 'round' } as const;
 
   return (
-    <View style={styles.gauge}>
+    <View style={[styles.gauge, { transform: [{ scale }] }]}>
       <View
         accessible
         role="img"

@@ -7,7 +7,7 @@ import type { Charge, ChargeDetail } from '@/api/charges/api';
 import { Banner } from '@/components';
 import { layout } from '@/theme';
 
-import { PowerChartCard } from '../ChargeCharts';
+import { LevelChartCard, PowerChartCard } from '../ChargeCharts';
 import { CurvesPlaceholder } from '../ChargePlaceholder';
 import { CostRow } from '../CostRow';
 import { useCostEditors } from '../useCostEditors';
@@ -18,7 +18,7 @@ import { useLiveStatus } from './useLiveStatus';
 interface LiveDetailsProps {
   charge: Charge;
   query: UseQueryResult<ChargeDetail>;
-  /** Placed beside the tiles, where the width allows. */
+  /** Given in the tablet's pane, which has room for it beside the tiles, and for the level curve. */
   hero?: ReactElement;
 }
 
@@ -37,6 +37,7 @@ export function LiveDetails({ charge, query, hero }: LiveDetailsProps): ReactEle
       </View>
       <CurvesPlaceholder query={query} />
       {query.data && <PowerChartCard charge={query.data} />}
+      {query.data && hero && <LevelChartCard charge={query.data} />}
       {query.data && charge.locationType !== 'home' && (
         <CostRow charge={query.data} onPress={() => openCostSheet(charge)} />
       )}

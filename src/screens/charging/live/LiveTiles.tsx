@@ -15,7 +15,7 @@ import { useLiveStatus } from './useLiveStatus';
 export function LiveTiles({ charge, onPendingPress }: { charge: Charge; onPendingPress: () => void }): ReactElement {
   const { t } = useTranslation('charging');
   const { formatDuration, formatPercent, formatPower, formatPrice } = useFormatters();
-  const { freshness, finish } = useLiveStatus(charge);
+  const { freshness, isStale, finish } = useLiveStatus(charge);
   const { energy, cost } = useChargeText(charge);
   const { currentPrice, pendingCostEditor } = charge;
 
@@ -28,7 +28,9 @@ export function LiveTiles({ charge, onPendingPress }: { charge: Charge; onPendin
   function getCostCaption(): string {
     if (pendingCostEditor) return t(`pendingCost.${pendingCostEditor}`);
     if (!currentPrice) return t('cost.source.total');
-    return t('live.currentPrice', { price: formatPrice(currentPrice.pricePerKwh, currentPrice.currency).text });
+    return t(isStale ? 'live.lastPrice' : 'live.currentPrice', {
+      price: formatPrice(currentPrice.pricePerKwh, currentPrice.currency).text,
+    });
   }
 
   return (
@@ -97,7 +99,9 @@ function LiveTile(props: LiveTileProps): ReactElement {
           </Text>
           {onPress && <Icon name="chevron-forward" size={14} color="accentText" />}
         </View>
-        <FreshnessLabel {...freshness} />
+        <View style={styles.freshness}>
+          <FreshnessLabel {...freshness} />
+        </View>
       </Card>
     </View>
   );
@@ -106,7 +110,8 @@ function LiveTile(props: LiveTileProps): ReactElement {
 const styles = StyleSheet.create({
   tiles: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: layout.cardGap },
   cell: { flexGrow: 1, flexBasis: '40%' },
-  tile: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  tile: { flexGrow: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  freshness: { marginTop: 'auto' },
   shrink: { flexShrink: 1 },
 });
