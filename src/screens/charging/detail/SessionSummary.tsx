@@ -12,9 +12,10 @@ import { useChargeText } from '../useChargeText';
 
 export function SessionSummary({ charge }: { charge: Charge }): ReactElement {
   const { t } = useTranslation('charging');
-  const { formatDate, formatPower, formatPrice, formatTimeRange } = useFormatters();
+  const { formatDate, formatPower, formatPrice, formatTime, formatTimeRange } = useFormatters();
   const { name, energy, cost, duration } = useChargeText(charge);
   const { startAt, endAt } = charge;
+  const period = endAt && endAt !== startAt ? formatTimeRange(startAt, endAt) : formatTime(startAt);
   const rate = formatPrice(charge.ratePerKwh, charge.currency);
 
   return (
@@ -29,7 +30,7 @@ export function SessionSummary({ charge }: { charge: Charge }): ReactElement {
             <ChargeStatusBadge status={charge.status} />
           </View>
           <Text variant="bodySmall" color="textSecondary">
-            {`${formatDate(startAt)} · ${formatTimeRange(startAt, endAt ?? startAt)}`}
+            {`${formatDate(startAt)} · ${period}`}
           </Text>
         </View>
       </View>
