@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { format, parse, subMinutes } from 'date-fns';
 
 import type { ChargeList } from '@/api/charges/api';
 
@@ -8,15 +9,18 @@ export function listCharges(server: DevServer, user: DevUser): Promise<ChargeLis
   return server.sendApiRequest(user, 'GET', `/charges?carId=${user.carId}`);
 }
 
-/** Plugs in at the next `localTime` and charges where the car stands. */
+/** Power flows from exactly the next `localTime`, where the car stands. */
 export async function startChargeAt(
   server: DevServer,
   user: DevUser,
   localTime: string,
   charge: Omit<SimulatorStep, 'step'>,
 ): Promise<void> {
+  // Plugging in takes some seconds.
+  await server.advanceClock({ localTime: format(subMinutes(parse(localTime, 'HH:mm', 0), 1), 'HH:mm') });
+  await server.runSteps(user.carId, [{ step: 'plugIn' }]);
   await server.advanceClock({ localTime });
-  await server.runSteps(user.carId, [{ step: 'plugIn' }, { step: 'charge', ...charge }]);
+  await server.runSteps(user.carId, [{ step: 'charge', ...charge }]);
 }
 
 /** Drives to `destinationName`, charges there and unplugs. */
