@@ -71,13 +71,14 @@ test('the slider moves the map marker and the chart cursor together', async ({ p
   await app.open(user, `/trips/${trip.id}`);
   const marker = page.getByTestId('replay-marker');
   const tooltip = page.getByText(/km\/h · .* kWh/);
+  const cursor = page.getByTestId('chart-cursor');
   await expect(tooltip).toBeAttached();
-  const [initialMarkerBox, initialTooltipBox] = [await marker.boundingBox(), await tooltip.boundingBox()];
+  const [initialMarkerBox, initialCursorBox] = [await marker.boundingBox(), await cursor.boundingBox()];
 
   await page.getByRole('slider', { name: 'Replay position' }).click();
 
   await expect.poll(() => marker.boundingBox()).not.toEqual(initialMarkerBox);
-  await expect.poll(async () => (await tooltip.boundingBox())?.x).toBeGreaterThan(initialTooltipBox?.x ?? Infinity);
+  await expect.poll(async () => (await cursor.boundingBox())?.x).toBeGreaterThan(initialCursorBox?.x ?? Infinity);
   const [speed = ''] = (await tooltip.innerText()).split(' · ');
   await expect(page.getByTestId('replay-readout')).toContainText(speed);
 });

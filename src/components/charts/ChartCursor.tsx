@@ -1,7 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { radius, spacing, useTheme } from '@/theme';
 
@@ -32,20 +38,22 @@ export function ChartCursor({ cursor, data, layout, width, formatTooltip }: Char
   const { plot, xDomain, leftAxis, rightAxis } = layout;
   const tooltipWidth = useSharedValue(0);
 
-  const getCursorX = () => {
-    'worklet';
-    return interpolate(cursor.get() ?? xDomain[0], xDomain, [plot.left, plot.right], 'clamp');
-  };
+  const cursorX = useDerivedValue(() =>
+    interpolate(cursor.get() ?? xDomain[0], xDomain, [plot.left, plot.right], 'clamp'),
+  );
   const visibilityStyle = useAnimatedStyle(() => ({ opacity: cursor.get() === null ? 0 : 1 }));
-  const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateX: getCursorX() }] }));
+  const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateX: cursorX.get() }] }));
   const tooltipStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: clamp(getCursorX() - tooltipWidth.get() / 2, 0, width - tooltipWidth.get()) }],
+    transform: [{ translateX: clamp(cursorX.get() - tooltipWidth.get() / 2, 0, width - tooltipWidth.get()) }],
   }));
 
   return (
     <Animated.View style={[styles.overlay, visibilityStyle]}>
       <Animated.View style={[styles.origin, lineStyle]}>
-        <View style={[styles.line, { height: plot.bottom - TOOLTIP_HEIGHT, backgroundColor: colors.textPrimary }]} />
+        <View
+          testID="chart-cursor"
+          style={[styles.line, { height: plot.bottom - TOOLTIP_HEIGHT, backgroundColor: colors.textPrimary }]}
+        />
         {secondarySeries && rightAxis && (
           <CursorDot cursor={cursor} series={secondarySeries} yScale={rightAxis.scale} />
         )}

@@ -20,6 +20,7 @@ import { useKeyboardScroll } from './useKeyboardScroll';
 import { useTripDetail, type TripDetailState } from './useTripDetail';
 
 const MIN_MAP_HEIGHT = 260;
+const MAX_MAP_HEIGHT = 520;
 const MAP_PADDING = { top: 48, right: 72, bottom: 112, left: 72 };
 
 /** The tablet's detail, beside the list. */
@@ -96,7 +97,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  mapArea: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT },
+  mapArea: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT, maxHeight: MAX_MAP_HEIGHT },
   map: { flex: 1, borderRadius: radius.large },
   replayBar: { position: 'absolute', right: spacing.md, bottom: spacing.md, width: 358 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: layout.cardGap },

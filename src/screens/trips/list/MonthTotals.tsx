@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  stats: { flexDirection: 'row', flexShrink: 1, gap: spacing.lg },
+  stats: { flexDirection: 'row', flexShrink: 1, gap: spacing.lg, marginLeft: 'auto' },
   cost: { flexShrink: 1 },
 });
