@@ -32,7 +32,7 @@ async function closeSheet(page: Page): Promise<void> {
 test('trip list, filter and export', async ({ page, app, server, capture }) => {
   await app.open(await createUserWithTrips(server), '/trips');
   await expect(page.getByText('family')).toBeVisible();
-  await capture('trips');
+  await capture('trips', { isViewportOnly: true });
 
   await pressButton(page, 'Tag');
   await pressButton(page, 'This month');
@@ -60,7 +60,7 @@ test('trip list, filter and export', async ({ page, app, server, capture }) => {
   await pressButton(page, 'Clear filters');
   await app.setAirplaneMode(true);
   await expect(page.getByText('Offline, last synced')).toBeVisible();
-  await capture('trips-offline');
+  await capture('trips-offline', { isViewportOnly: true });
 });
 
 test('trip detail', async ({ page, app, server, capture }) => {

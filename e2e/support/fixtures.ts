@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { DevServer, type DevUser } from './DevServer';
-import { captureVariants } from './screenshots';
+import { type CaptureOptions, captureVariants } from './screenshots';
 
 /** Every test starts on Wednesday 14 October 2026, 14:00 in Berlin. */
 export const START_TIME = new Date('2026-10-14T12:00:00Z');
@@ -15,7 +15,7 @@ interface Fixtures {
   /** A new subscriber with one parked car. Use `server.createUser` for any other. */
   user: DevUser;
   /** Writes the current screen to screenshots/<variant>/<name>.png. */
-  capture(name: string): Promise<void>;
+  capture(name: string, options?: CaptureOptions): Promise<void>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -47,7 +47,7 @@ export const test = base.extend<Fixtures>({
   ],
   app: ({ page, server, allowConsoleError }, provide) => provide(new AppDriver(page, server, allowConsoleError)),
   user: async ({ server }, provide) => provide(await server.createUser()),
-  capture: ({ page }, provide) => provide((name) => captureVariants(page, name)),
+  capture: ({ page }, provide) => provide((name, options) => captureVariants(page, name, options)),
 });
 
 export { expect };

@@ -35,7 +35,12 @@ async function resizeViewport(page: Page, viewport: { width: number; height: num
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-export async function captureVariants(page: Page, name: string): Promise<void> {
+export interface CaptureOptions {
+  /** Captures one screenful, as for an endless list, instead of the full scroll height. */
+  isViewportOnly?: boolean;
+}
+
+export async function captureVariants(page: Page, name: string, options: CaptureOptions = {}): Promise<void> {
   const initialViewport = page.viewportSize() ?? PHONE_VIEWPORT;
   for (const variantName of variantNames) {
     const { viewport, colorScheme } = VARIANTS[variantName];
@@ -43,7 +48,7 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
     await resizeViewport(page, viewport);
     const overflow = await measureScrollOverflow(page);
     const hasOpenSheet = (await page.getByRole('dialog').count()) > 0;
-    if (overflow > 0 && !hasOpenSheet) {
+    if (overflow > 0 && !hasOpenSheet && !options.isViewportOnly) {
       await resizeViewport(page, { ...viewport, height: Math.min(viewport.height + overflow, MAX_HEIGHT) });
     }
     await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
