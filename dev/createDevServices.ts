@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { Adapters, Services } from '@/services';
 import { createServices } from '@/services/createServices';
 
+import { createDevBillingFactory } from './standIns/devBilling';
 import { createServerClock } from './standIns/serverClock';
 
 /** The app is served on DEV_PORT + 4 and the API on DEV_PORT. */
@@ -30,5 +31,5 @@ export async function createDevServices(): Promise<Services> {
     // In the exported preview, Playwright sets the browser's own clock.
     clock: __DEV__ ? createServerClock(apiUrl) : platformAdapters.clock,
   };
-  return createServices(adapters, apiUrl);
+  return createServices({ ...adapters, createBilling: createDevBillingFactory(apiUrl, adapters) }, apiUrl);
 }

@@ -60,7 +60,8 @@ function matchPath(template: string, url: string): Record<string, string> | null
 
 function createResponse(config: InternalAxiosRequestConfig, status: number, data: unknown): AxiosResponse {
   // Serialized like a real response, so that the cache never shares objects with a fixture.
-  const body = typeof data === 'string' || data instanceof ArrayBuffer ? data : JSON.stringify(data);
+  const isRaw = typeof data === 'string' || data instanceof ArrayBuffer || data instanceof ReadableStream;
+  const body = isRaw ? data : JSON.stringify(data);
   return { config, status, statusText: '', headers: {}, data: body };
 }
 

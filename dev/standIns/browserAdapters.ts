@@ -1,3 +1,4 @@
+import { TrialOnlyBilling } from '@/billing';
 import './browserTextInputState';
 
 import { nativeLocation } from '@/platform/nativeLocation';
@@ -16,6 +17,7 @@ import { svgMap } from './svgMap';
 export const browserAdapters: Adapters = {
   backgroundTask: new FakeBackgroundTask(),
   clock: systemClock,
+  createBilling: (api) => new TrialOnlyBilling(api),
   externalSurfaces: createMemorySurfaces(),
   DateTimePicker: TypedDateTimePicker,
   files: browserFiles,

@@ -1,6 +1,7 @@
-import { isRemoteContent, type Files, type ShareableFile } from '@/platform/files';
+import { isByteStream, isRemoteContent, type Files, type ShareableFile } from '@/platform/files';
 
 async function loadBlob({ content, mimeType }: ShareableFile): Promise<Blob> {
+  if (isByteStream(content)) return new Response(content, { headers: { 'Content-Type': mimeType } }).blob();
   if (!isRemoteContent(content)) return new Blob([content], { type: mimeType });
   const response = await fetch(content.url, { headers: content.headers });
   if (!response.ok) throw new Error(`Download failed with status ${response.status}`);

@@ -2,9 +2,11 @@ import { type Adapters, createFixedClock, type Services } from '@/services';
 import { createServices } from '@/services/createServices';
 
 import { createMemoryApi } from '../api';
+import { addSubscriptionRoutes, EXPIRED_ENTITLEMENT } from '../api/fixtures/subscription';
 import { TEST_NOW } from '../api/fixtures/time';
 import type { MemoryApi } from '../api/memoryApi';
 import { FakeBackgroundTask } from '../standIns/FakeBackgroundTask';
+import { FakeBilling } from '../standIns/FakeBilling';
 import { FakeFiles } from '../standIns/FakeFiles';
 import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
 import { FakeLocation } from '../standIns/FakeLocation';
@@ -28,10 +30,13 @@ export interface TestServices {
   services: Services;
 }
 
-function createTestAdapters(): Adapters {
+function createTestAdapters(api: MemoryApi): Adapters {
+  const clock = createFixedClock(TEST_NOW);
+  const expireOnServer = async () => addSubscriptionRoutes(api, EXPIRED_ENTITLEMENT);
   return {
     backgroundTask: new FakeBackgroundTask(),
-    clock: createFixedClock(TEST_NOW),
+    clock,
+    createBilling: (subscriptionApi) => new FakeBilling(subscriptionApi, clock, expireOnServer),
     externalSurfaces: createMemorySurfaces(),
     DateTimePicker: TypedDateTimePicker,
     files: new FakeFiles(),
@@ -46,7 +51,7 @@ function createTestAdapters(): Adapters {
 
 export function createTestServices({ api = createMemoryApi(), adapters }: TestServicesOptions = {}): TestServices {
   const live = new FakeLiveConnection();
-  const services = createServices({ ...createTestAdapters(), ...adapters }, 'http://api.test', {
+  const services = createServices({ ...createTestAdapters(api), ...adapters }, 'http://api.test', {
     adapter: api.adapter,
     retryDelayFactorMs: 0,
     live,

@@ -5,6 +5,7 @@ from dataclasses import replace
 from flask_cors import CORS
 from pydantic import AnyUrl
 
+from dev import subscriptions
 from dev.clock import ClockReading, DevClock
 from dev.fake_tesla.settings import build_tesla_settings
 from dev.ports import LOOPBACK_HOST, DevPorts
@@ -45,4 +46,5 @@ def create_dev_app() -> JoulebookApp:
     CORS(app, origins=preview_origins, expose_headers=["Retry-After", "Content-Disposition"], max_age=600)
     # Read-only, so that a phone's clock can follow the dev clock.
     app.add_url_rule("/dev/clock", "get_dev_clock", lambda: ClockReading(now=get_now()).model_dump(mode="json"))
+    app.register_api(subscriptions.blueprint)
     return app

@@ -4,12 +4,14 @@ import { type BatteryApi, createBatteryApi } from './battery/api';
 import { type CarsApi, createCarsApi } from './cars/api';
 import { type ChecksApi, createChecksApi } from './checks/api';
 import { type ChargesApi, createChargesApi } from './charges/api';
+import { createExportsApi, type ExportsApi } from './exports/api';
 import type { HttpClient } from './http/client';
 import { createInsightsApi, type InsightsApi } from './insights/api';
 import { createSubscriptionApi, type SubscriptionApi } from './subscription/api';
 import { createTariffsApi, type TariffsApi } from './tariffs/api';
 import { createTeslaApi, type TeslaApi } from './tesla/api';
 import { createTripsApi, type TripsApi } from './trips/api';
+import { createUsageApi, type UsageApi } from './usage/api';
 
 export interface LogbookApi {
   account: AccountApi;
@@ -18,11 +20,13 @@ export interface LogbookApi {
   cars: CarsApi;
   charges: ChargesApi;
   insights: InsightsApi;
+  exports: ExportsApi;
   subscription: SubscriptionApi;
   tariffs: TariffsApi;
   tesla: TeslaApi;
   checks: ChecksApi;
   trips: TripsApi;
+  usage: UsageApi;
 }
 
 export function createLogbookApi(http: HttpClient): LogbookApi {
@@ -33,10 +37,12 @@ export function createLogbookApi(http: HttpClient): LogbookApi {
     cars: createCarsApi(http),
     charges: createChargesApi(http),
     insights: createInsightsApi(http),
+    exports: createExportsApi(http),
     subscription: createSubscriptionApi(http),
     tariffs: createTariffsApi(http),
     tesla: createTeslaApi(http),
     checks: createChecksApi(http),
     trips: createTripsApi(http),
+    usage: createUsageApi(http),
   };
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components';
 import { ChargingScreen } from '@/screens/charging/ChargingScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TripsScreen } from '@/screens/trips/TripsScreen';
 import { CarScreen } from '@/screens/car/CarScreen';
 
@@ -24,7 +25,7 @@ export const tabs: Record<keyof TabParamList, Tab> = {
 
   Insights: { component: PendingTab, path: 'insights', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
 
-  Settings: { component: PendingTab, path: 'settings', icon: 'settings-outline', activeIcon: 'settings' },
+  Settings: { component: SettingsScreen, path: 'settings', icon: 'settings-outline', activeIcon: 'settings' },
 };
 
 export const tabNames = Object.keys(tabs) as (keyof TabParamList)[];

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CodeChallenge } from '@/api/auth/hooks';
+import type { ExportFormat } from '@/api/exports/api';
 
 /** `car` selects that car, as in joulebook://car?car=<id>. */
 type TabParams = { car?: string } | undefined;
@@ -22,11 +23,17 @@ export type SignedOutParamList = {
 
 /** The screens of screens.ts, which open above the tabs. */
 export type DetailParamList = {
+  Account: undefined;
   CarSettings: { carId: string };
   /** The live view while the session is active, and its detail afterwards. */
   ChargeDetail: { chargeId: string };
+  Consent: undefined;
+  DeleteAccount: undefined;
+  Export: { format?: ExportFormat } | undefined;
   HomePicker: undefined;
+  Subscription: undefined;
   Tariffs: undefined;
+  TimeZone: undefined;
   /** With `carId` it reconnects that car. */
   LinkCar: { carId?: string } | undefined;
   VoiceShortcuts: undefined;

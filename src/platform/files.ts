@@ -4,10 +4,12 @@ export interface RemoteContent {
   headers: Record<string, string>;
 }
 
+export type ByteStream = ReadableStream<Uint8Array<ArrayBuffer>>;
+
 export interface ShareableFile {
   name: string;
   mimeType: string;
-  content: string | Uint8Array<ArrayBuffer> | RemoteContent;
+  content: string | Uint8Array<ArrayBuffer> | RemoteContent | ByteStream;
 }
 
 export interface Files {
@@ -19,4 +21,8 @@ export interface Files {
 
 export function isRemoteContent(content: ShareableFile['content']): content is RemoteContent {
   return typeof content === 'object' && 'url' in content;
+}
+
+export function isByteStream(content: ShareableFile['content']): content is ByteStream {
+  return typeof content === 'object' && 'pipeTo' in content;
 }

@@ -1,10 +1,20 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { isRemoteContent, type Files } from './files';
+import { type ByteStream, isByteStream, isRemoteContent, type Files } from './files';
 
 function getSharedDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
+}
+
+async function writeStream(file: File, stream: ByteStream): Promise<void> {
+  file.create({ overwrite: true });
+  try {
+    await stream.pipeTo(file.writableStream());
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
 }
 
 export const nativeFiles: Files = {
@@ -15,6 +25,8 @@ export const nativeFiles: Files = {
     const file = new File(directory, name);
     if (isRemoteContent(content)) {
       await File.downloadFileAsync(content.url, file, { headers: content.headers, idempotent: true });
+    } else if (isByteStream(content)) {
+      await writeStream(file, content);
     } else {
       await file.write(content);
     }

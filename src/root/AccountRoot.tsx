@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useDeviceDefaults } from '@/api/account/useDeviceDefaults';
+import { useWithdrawnDataRemoval } from '@/api/account/useWithdrawnDataRemoval';
+import { useEntitlementUpdates } from '@/api/subscription/hooks';
 import { useNoteDraftSync } from '@/api/trips/hooks';
+import { useScreenViewCounts } from '@/api/usage/useScreenViewCounts';
 import { linking } from '@/navigation/linking';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { SignedInNavigator } from '@/navigation/SignedInNavigator';
@@ -44,12 +47,21 @@ function SignedInRoot(): ReactElement {
   useExternalCacheSync();
   useNoteDraftSync();
   useDeviceDefaults();
+  useEntitlementUpdates();
+  useWithdrawnDataRemoval();
   return (
     <NavigationRoot linking={linking}>
       <BannerFrame banner={isOffline ? <OfflineBanner /> : null}>
         <SignedInNavigator />
       </BannerFrame>
       <CheckSheet />
+      <ScreenViewCounter />
     </NavigationRoot>
   );
+}
+
+/** Must be inside the navigation container. */
+function ScreenViewCounter(): null {
+  useScreenViewCounts();
+  return null;
 }

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { LiveConnection } from '@/api/live/connection';
 import type { LogbookApi } from '@/api/LogbookApi';
+import type { Billing, BillingFactory } from '@/billing';
 import type { BackgroundTask } from '@/platform/backgroundTask';
 import type { DateTimePicker } from '@/platform/dateTimePicker';
 import type { Files } from '@/platform/files';
@@ -19,6 +20,7 @@ import type { Clock } from './clock';
 export interface Adapters {
   backgroundTask: BackgroundTask;
   clock: Clock;
+  createBilling: BillingFactory;
   externalSurfaces: ExternalSurfaces;
   DateTimePicker: DateTimePicker;
   files: Files;
@@ -34,6 +36,7 @@ export interface Adapters {
 export interface Services extends Adapters {
   api: LogbookApi;
   apiUrl: string;
+  billing: Billing;
   live: LiveConnection;
   queryClient: QueryClient;
 }

@@ -43,10 +43,12 @@ export function createServices(adapters: Adapters, apiUrl: string, transports: T
     onSuccess: () => recordSync(adapters.clock.now()),
     onError: (error) => handleApiError(error, services),
   });
+  const api = createLogbookApi(http);
   const services: Services = {
     ...adapters,
-    api: createLogbookApi(http),
+    api,
     apiUrl,
+    billing: adapters.createBilling(api.subscription),
     live: live ?? createSocketConnection(apiUrl, getToken),
     queryClient: createQueryClient(),
   };

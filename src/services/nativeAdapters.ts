@@ -1,3 +1,4 @@
+import { TrialOnlyBilling } from '@/billing';
 import { nativeBackgroundTask } from '@/platform/nativeBackgroundTask';
 import { NativeDateTimePicker } from '@/platform/NativeDateTimePicker';
 import { nativeFiles } from '@/platform/nativeFiles';
@@ -15,6 +16,7 @@ import type { Adapters } from './Services';
 export const nativeAdapters: Adapters = {
   backgroundTask: nativeBackgroundTask,
   clock: systemClock,
+  createBilling: (api) => new TrialOnlyBilling(api),
   externalSurfaces: nativeSurfaces,
   DateTimePicker: NativeDateTimePicker,
   files: nativeFiles,

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useServices } from '@/services';
+import { clearSession } from '@/services/session';
 
 import type { LogbookApi } from '../LogbookApi';
 import { queryKeys } from '../queryKeys';
@@ -33,5 +34,17 @@ export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpd
       // Consent, home and time zone change what the server returns for nearly everything else.
       void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.account[0] });
     },
+  });
+}
+
+/** `onDeleted` runs after the signed-in screens have unmounted, when a callback of `mutate` no longer would. */
+export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, Error, void> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      await services.api.account.deleteAccount();
+      await clearSession(services);
+    },
+    onSuccess: onDeleted,
   });
 }

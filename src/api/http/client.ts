@@ -5,6 +5,7 @@ import type { RemoteContent } from '@/platform/files';
 
 import { type ApiError, toApiError } from '../errors';
 import type { ApiPath, HttpMethod, RequestInput, ResponseBody } from './operations';
+import { streamAdapter } from './streamAdapter';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 2;
@@ -62,7 +63,6 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   const { baseUrl, adapter, retryDelayFactorMs = RETRY_DELAY_FACTOR_MS } = options;
   const instance = axios.create({
     baseURL: baseUrl,
-    adapter,
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
   });
@@ -83,6 +83,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       try {
         const response = await instance.request({
           ...requestOptions,
+          adapter: adapter ?? (requestOptions.responseType === 'stream' ? streamAdapter : undefined),
           method,
           url: buildUrl(template, path),
           params: query,

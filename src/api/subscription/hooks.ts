@@ -1,11 +1,41 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import type { PurchaseOutcome } from '@/billing';
 import { useServices } from '@/services';
 
 import { queryKeys } from '../queryKeys';
-import type { Entitlement } from './api';
+import type { Entitlement, Plan } from './api';
 
 export function useEntitlement(): UseQueryResult<Entitlement> {
-  const { api } = useServices();
-  return useQuery({ queryKey: queryKeys.subscription, queryFn: () => api.subscription.getEntitlement() });
+  const { billing } = useServices();
+  return useQuery({ queryKey: queryKeys.subscription, queryFn: () => billing.getEntitlement() });
+}
+
+/** Applies each purchase, restore and store event to the cache. */
+export function useEntitlementUpdates(): void {
+  const { billing, queryClient } = useServices();
+  useEffect(
+    () =>
+      billing.onChange((entitlement) => {
+        queryClient.setQueryData(queryKeys.subscription, entitlement);
+        // Logbook reads, car links and checks depend on the entitlement.
+        void queryClient.invalidateQueries();
+      }),
+    [billing, queryClient],
+  );
+}
+
+export function usePurchase(): UseMutationResult<PurchaseOutcome, Error, Plan> {
+  const { billing, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (plan) => billing.purchase(plan),
+    // Another device may have started the trial, or only the response was lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.subscription }),
+  });
+}
+
+export function useRestorePurchases(): UseMutationResult<Entitlement, Error, void> {
+  const { billing } = useServices();
+  return useMutation({ mutationFn: () => billing.restore() });
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut } from '@/api/auth/hooks';
 import { useCars } from '@/api/cars/hooks';
-import { Button, ScreenHeader, StepHeader } from '@/components';
+import { ScreenHeader, StepHeader } from '@/components';
 import type { RootScreenProps } from '@/navigation/types';
 
+import { AccountLink } from '../account/links';
 import { ONBOARDING_STEP_COUNT } from '../onboarding/SignInLayout';
 import { LinkFlow } from './LinkFlow';
 
@@ -25,22 +25,12 @@ export function LinkCarScreen({ route, navigation }: RootScreenProps<'LinkCar'>)
 
 /** The last step of onboarding. The tabs replace it as soon as the account has a car. */
 export function LinkCarGate(): ReactElement {
-  const { t } = useTranslation('link');
-  const signOut = useSignOut();
   return (
     <LinkFlow
       renderHeader={(onBack) => (
         <StepHeader step={ONBOARDING_STEP_COUNT} stepCount={ONBOARDING_STEP_COUNT} onBack={onBack} />
       )}
-      introActions={
-        <Button
-          compact
-          variant="text"
-          label={t('intro.signOut')}
-          loading={signOut.isPending}
-          onPress={signOut.mutate}
-        />
-      }
+      introActions={<AccountLink />}
     />
   );
 }

@@ -1,11 +1,15 @@
+export { default as account } from './account.json';
 export { default as app } from './app.json';
 export { default as car } from './car.json';
 export { default as charging } from './charging.json';
 export { default as charts } from './charts.json';
 export { default as checks } from './checks.json';
 export { default as common } from './common.json';
+export { default as consent } from './consent.json';
 export { default as home } from './home.json';
 export { default as link } from './link.json';
+export { default as paywall } from './paywall.json';
+export { default as settings } from './settings.json';
 export { default as signIn } from './signIn.json';
 export { default as tariffs } from './tariffs.json';
 export { default as trips } from './trips.json';

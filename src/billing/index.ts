@@ -1,0 +1,2 @@
+export * from './Billing';
+export * from './TrialOnlyBilling';
