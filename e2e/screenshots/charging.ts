@@ -34,6 +34,9 @@ test('session detail', async ({ page, app, server, capture }) => {
   await server.runSteps(user.carId, [{ step: 'unplug' }]);
   await openNewestSession();
   await capture('charge-detail');
+  await app.open(user, '/charges');
+  await expect(page.getByTestId('session-row')).toBeVisible();
+  await capture('charging-finished');
 
   await server.runSteps(user.carId, [{ step: 'drive', km: 200 }]);
   await recordChargeAway(server, user, 'Northgate', { toSoc: 70, isDc: true });

@@ -3,26 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/api/account/hooks';
 import type { Trip } from '@/api/trips/api';
-import { Banner, Card, ConsentOffNotice, EmptyState, ErrorState, MenuRow, Skeleton, SkeletonGroup } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Banner, Card, ConsentOffNotice, EmptyState, LoadError, MenuRow, SkeletonCards } from '@/components';
 import { useOpenConsentSettings } from '@/hooks/useOpenConsentSettings';
-import { layout, radius } from '@/theme';
 
 import type { TripDetailState } from './useTripDetail';
 
 const SKELETON_HEIGHTS = [240, 140, 220];
-
-function LoadError({ title, query }: Pick<TripDetailState, 'query'> & { title: string }): ReactElement {
-  const getErrorMessage = useErrorMessage();
-  return (
-    <ErrorState
-      title={title}
-      message={getErrorMessage(query.error)}
-      isRetrying={query.isFetching}
-      onRetry={() => void query.refetch()}
-    />
-  );
-}
 
 /** Stands in for the whole trip while there is none to show. */
 export function TripPlaceholder({ state: { query, isDeleted } }: { state: TripDetailState }): ReactElement {
@@ -30,13 +16,7 @@ export function TripPlaceholder({ state: { query, isDeleted } }: { state: TripDe
   if (isDeleted)
     return <EmptyState icon="trash-outline" title={t('detail.goneTitle')} message={t('detail.goneMessage')} />;
   if (query.isError) return <LoadError title={t('detail.loadError')} query={query} />;
-  return (
-    <SkeletonGroup style={{ gap: layout.cardGap }}>
-      {SKELETON_HEIGHTS.map((height) => (
-        <Skeleton key={height} height={height} borderRadius={radius.large} />
-      ))}
-    </SkeletonGroup>
-  );
+  return <SkeletonCards heights={SKELETON_HEIGHTS} />;
 }
 
 /** Says why the route is missing or incomplete, where the map and chart cannot. */

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Car } from '@/api/cars/api';
-import { isOfflineError } from '@/api/errors';
 import type { TripFilter } from '@/api/trips/api';
 import { isFilterActive, useRefreshTrips, useTripCount } from '@/api/trips/hooks';
-import { CarSwitcher, ErrorState, IconButton, ScreenHeader, usePullToRefresh } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { CarSwitcher, IconButton, LoadError, ScreenHeader, usePullToRefresh } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/services';
 import { layout, spacing } from '@/theme';
@@ -42,7 +40,7 @@ export function TripListPane({
   const [openSheet, setOpenSheet] = useState<'filter' | 'export'>();
   const { data: exportCounts } = useTripCount(car.id, filter, openSheet === 'export');
   const refreshProps = usePullToRefresh(useRefreshTrips(car.id));
-  const refreshControl = refreshProps && <RefreshControl {...refreshProps} />;
+  const refreshControl = <RefreshControl {...refreshProps} />;
   const hasTrips = query.data?.pages.some((page) => page.items.length > 0) ?? false;
   const isFiltered = isFilterActive(filter);
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -65,7 +63,9 @@ export function TripListPane({
       {(hasTrips || isFiltered || query.isPending) && (
         <FilterBar filter={filter} onChange={onFilterChange} onOpen={() => setOpenSheet('filter')} />
       )}
-      <LoadError query={query} />
+      {!query.isFetchNextPageError && (
+        <LoadError query={query} title={t(query.data ? 'list.refreshError' : 'list.loadError')} style={styles.error} />
+      )}
       {hasTrips ? (
         <TripList
           // Another car or filter starts at the top.
@@ -97,23 +97,6 @@ export function TripListPane({
         onClose={closeSheet}
       />
     </>
-  );
-}
-
-/** Nothing is shown over cached trips while offline, which the app's banner already reports. */
-function LoadError({ query }: { query: TripsQuery }): ReactElement | null {
-  const { t } = useTranslation('trips');
-  const getErrorMessage = useErrorMessage();
-  const { data, error, isFetchNextPageError, isFetching, refetch } = query;
-  if (!error || isFetchNextPageError || (data && isOfflineError(error))) return null;
-  return (
-    <ErrorState
-      title={t(data ? 'list.refreshError' : 'list.loadError')}
-      message={getErrorMessage(error)}
-      isRetrying={isFetching}
-      onRetry={() => void refetch()}
-      style={styles.error}
-    />
   );
 }
 
