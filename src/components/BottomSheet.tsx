@@ -76,6 +76,11 @@ export function BottomSheet({
     [],
   );
 
+  // The modal ignores a dismissal that comes before its first layout, and opens anyway.
+  function handleIndexChange(index: number): void {
+    if (index >= 0 && !isPresentedRef.current) sheetRef.current?.dismiss();
+  }
+
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -103,6 +108,7 @@ export function BottomSheet({
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={SHEET_TOP_INSET}
+      onChange={handleIndexChange}
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
