@@ -44,6 +44,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#7C3AED', enableRemoteNotifications: false },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
 };

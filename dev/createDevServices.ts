@@ -31,5 +31,8 @@ export async function createDevServices(): Promise<Services> {
     // In the exported preview, Playwright sets the browser's own clock.
     clock: __DEV__ ? createServerClock(apiUrl) : platformAdapters.clock,
   };
+  if (Platform.OS === 'web') {
+    (await import('./standIns/browserPush')).startBrowserPush(adapters.clock);
+  }
   return createServices({ ...adapters, createBilling: createDevBillingFactory(apiUrl, adapters) }, apiUrl);
 }

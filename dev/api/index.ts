@@ -1,4 +1,5 @@
 import { addAccountRoutes } from './fixtures/account';
+import { addAlertRoutes } from './fixtures/alerts';
 import { addAuthRoutes } from './fixtures/auth';
 import { addCarRoutes } from './fixtures/cars';
 import { addChargeRoutes } from './fixtures/charges';
@@ -16,6 +17,7 @@ export { HttpFailure, type MemoryApi } from './memoryApi';
 export function createMemoryApi(): MemoryApi {
   const api = new MemoryApi();
   addAccountRoutes(api);
+  addAlertRoutes(api);
   addAuthRoutes(api);
   addCarRoutes(api);
   addChargeRoutes(api);

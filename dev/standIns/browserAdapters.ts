@@ -7,6 +7,7 @@ import { type Adapters, systemClock } from '@/services';
 
 import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
+import { browserPush } from './browserPush';
 import { browserSecureStorage } from './browserSecureStorage';
 import { iframeWebBrowser } from './iframeWebBrowser';
 import { FakeBackgroundTask } from './FakeBackgroundTask';
@@ -24,6 +25,7 @@ export const browserAdapters: Adapters = {
   location: nativeLocation,
   map: svgMap,
   network: browserNetwork,
+  push: browserPush,
   secureStorage: browserSecureStorage,
   webBrowser: iframeWebBrowser,
   speech: nativeSpeech,

@@ -11,6 +11,7 @@ import { FakeFiles } from '../standIns/FakeFiles';
 import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
 import { FakeLocation } from '../standIns/FakeLocation';
 import { FakeNetwork } from '../standIns/FakeNetwork';
+import { FakePush } from '../standIns/FakePush';
 import { FakeWebBrowser } from '../standIns/FakeWebBrowser';
 import { FakeSpeech } from '../standIns/FakeSpeech';
 import { createMemorySecureStorage } from '../standIns/memorySecureStorage';
@@ -43,6 +44,7 @@ function createTestAdapters(api: MemoryApi): Adapters {
     location: new FakeLocation(),
     map: svgMap,
     network: new FakeNetwork(),
+    push: new FakePush(),
     secureStorage: createMemorySecureStorage(),
     webBrowser: new FakeWebBrowser(),
     speech: new FakeSpeech(),

@@ -1,4 +1,5 @@
 import { type AccountApi, createAccountApi } from './account/api';
+import { type AlertsApi, createAlertsApi } from './alerts/api';
 import { type AuthApi, createAuthApi } from './auth/api';
 import { type BatteryApi, createBatteryApi } from './battery/api';
 import { type CarsApi, createCarsApi } from './cars/api';
@@ -15,6 +16,7 @@ import { createUsageApi, type UsageApi } from './usage/api';
 
 export interface LogbookApi {
   account: AccountApi;
+  alerts: AlertsApi;
   auth: AuthApi;
   battery: BatteryApi;
   cars: CarsApi;
@@ -32,6 +34,7 @@ export interface LogbookApi {
 export function createLogbookApi(http: HttpClient): LogbookApi {
   return {
     account: createAccountApi(http),
+    alerts: createAlertsApi(http),
     auth: createAuthApi(http),
     battery: createBatteryApi(http),
     cars: createCarsApi(http),

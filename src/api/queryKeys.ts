@@ -2,6 +2,8 @@ export type LogbookTopic = 'trips' | 'charges' | 'capacity' | 'insights';
 
 export const queryKeys = {
   account: ['account'],
+  alertRules: ['alertRules'],
+  alerts: ['alerts'],
   cars: ['cars'],
   checks: ['checks'],
   energyZones: ['energyZones'],

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 
+import { useNotificationTaps } from '@/push/useOpenAlert';
 import { useSelectedCarStore } from '@/store/selectedCar';
 
 import { TabBar } from './TabBar';
@@ -11,6 +12,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useNotificationTaps();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

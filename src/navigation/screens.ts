@@ -4,6 +4,8 @@ import type { ComponentType } from 'react';
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { ExportScreen } from '@/screens/account/ExportScreen';
+import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
+import { RecentAlertsScreen } from '@/screens/alerts/RecentAlertsScreen';
 import { ChargeDetailScreen } from '@/screens/charging/ChargeDetailScreen';
 import { ConsentScreen } from '@/screens/consent/ConsentScreen';
 import { HomePickerScreen } from '@/screens/home/HomePickerScreen';
@@ -28,6 +30,8 @@ export interface DetailScreen<Name extends keyof DetailParamList> {
 
 export const detailScreens: { [Name in keyof DetailParamList]: DetailScreen<Name> } = {
   Account: { component: AccountScreen, isAvailableDuringGate: true },
+  Alerts: { component: AlertsScreen, path: 'settings/alerts' },
+  RecentAlerts: { component: RecentAlertsScreen, path: 'alerts' },
   CarSettings: { component: CarSettingsScreen, path: 'cars/:carId' },
   ChargeDetail: { component: ChargeDetailScreen, path: 'charges/:chargeId' },
   Consent: { component: ConsentScreen, path: 'settings/consent', isAvailableDuringGate: true },

@@ -24,6 +24,8 @@ export type SignedOutParamList = {
 /** The screens of screens.ts, which open above the tabs. */
 export type DetailParamList = {
   Account: undefined;
+  Alerts: undefined;
+  RecentAlerts: undefined;
   CarSettings: { carId: string };
   /** The live view while the session is active, and its detail afterwards. */
   ChargeDetail: { chargeId: string };

@@ -9,6 +9,7 @@ import { linking } from '@/navigation/linking';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { SignedInNavigator } from '@/navigation/SignedInNavigator';
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
+import { useAlertDelivery } from '@/push/useAlertDelivery';
 import { useCheckLinks } from '@/screens/checks/checkLinks';
 import { CheckSheet } from '@/screens/checks/CheckSheet';
 import { useIsOffline } from '@/store/connection';
@@ -44,6 +45,7 @@ export function AccountRoot(): ReactElement {
 function SignedInRoot(): ReactElement {
   const isOffline = useIsOffline();
   useLiveUpdates();
+  useAlertDelivery();
   useExternalCacheSync();
   useNoteDraftSync();
   useDeviceDefaults();

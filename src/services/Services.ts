@@ -12,6 +12,7 @@ import type { Network } from '@/platform/network';
 import type { SecureStorage } from '@/platform/secureStorage';
 import type { WebBrowser } from '@/platform/webView';
 import type { Speech } from '@/platform/speech';
+import type { Push } from '@/push/Push';
 import type { ExternalSurfaces } from '@/widgets/surfaces';
 
 import type { Clock } from './clock';
@@ -27,6 +28,7 @@ export interface Adapters {
   location: DeviceLocation;
   map: MapService;
   network: Network;
+  push: Push;
   secureStorage: SecureStorage;
   webBrowser: WebBrowser;
   speech: Speech;

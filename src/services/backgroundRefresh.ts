@@ -1,9 +1,10 @@
+import { collectPendingAlerts } from '@/push/delivery';
 import { refreshExternalCaches } from '@/widgets/externalCaches';
 
 import type { Services } from './Services';
 import { getSessionToken } from './sessionToken';
 
-const BACKGROUND_JOBS: ((services: Services) => Promise<void>)[] = [refreshExternalCaches];
+const BACKGROUND_JOBS: ((services: Services) => Promise<void>)[] = [collectPendingAlerts, refreshExternalCaches];
 
 /** Runs every job to its end, then rejects with the first failure. */
 export async function runBackgroundRefresh(services: Services): Promise<void> {

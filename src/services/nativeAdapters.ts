@@ -8,6 +8,7 @@ import { nativeNetwork } from '@/platform/nativeNetwork';
 import { nativeSecureStorage } from '@/platform/nativeSecureStorage';
 import { nativeWebBrowser } from '@/platform/nativeWebView';
 import { nativeSpeech } from '@/platform/nativeSpeech';
+import { nativePush } from '@/push/nativePush';
 import { nativeSurfaces } from '@/widgets/nativeSurfaces';
 
 import { systemClock } from './clock';
@@ -23,6 +24,7 @@ export const nativeAdapters: Adapters = {
   location: nativeLocation,
   map: nativeMap,
   network: nativeNetwork,
+  push: nativePush,
   secureStorage: nativeSecureStorage,
   webBrowser: nativeWebBrowser,
   speech: nativeSpeech,

@@ -1,4 +1,5 @@
 import { offlineCopyOptions } from '@/api/offlineCopy';
+import { clearAlerts } from '@/push/delivery';
 import { useConnectionStore } from '@/store/connection';
 import { clearNoteDrafts } from '@/store/noteDrafts';
 import { useSelectedCarStore } from '@/store/selectedCar';
@@ -39,6 +40,7 @@ export async function clearSession(services: Services, status: 'signedOut' | 'ex
   useConnectionStore.setState({ lastSyncedAt: null });
   await Promise.all([
     offlineCopyOptions.persister.removeClient(),
+    clearAlerts(services),
     clearExternalCaches(services),
     services.backgroundTask.unregister(),
   ]);

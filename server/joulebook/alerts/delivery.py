@@ -9,6 +9,7 @@ from sqlalchemy.orm import contains_eager
 from joulebook.alerts.models import AlertEvent
 from joulebook.alerts.responses import build_alert_response
 from joulebook.alerts.texts import compose_alert_text
+from joulebook.auth.models import AuthSession
 from joulebook.cars.models import Car
 from joulebook.database import db
 from joulebook.logbook.alert_types import CATEGORY_BY_ALERT_TYPE
@@ -61,9 +62,17 @@ def deliver_due_alerts() -> None:
 
 def send_alert(alert: AlertEvent) -> None:
     alert.delivered_at = get_now()
+    discard_signed_out_acknowledgements(alert)
     if CATEGORY_BY_ALERT_TYPE[alert.type] in EMAIL_CATEGORIES:
         alert.email_due_at = alert.delivered_at + EMAIL_DELAY
     get_services().push_sender.send_alert(alert.car.user_id, build_alert_response(alert))
+
+
+def discard_signed_out_acknowledgements(alert: AlertEvent) -> None:
+    """A sign-out cancels the notifications that the device had scheduled."""
+    if alert.acknowledged_session_ids:
+        statement = select(AuthSession.id).where(AuthSession.id.in_(alert.acknowledged_session_ids))
+        alert.acknowledged_session_ids = list(db.session.scalars(statement))
 
 
 def email_unacknowledged_alerts() -> None:

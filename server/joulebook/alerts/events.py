@@ -9,11 +9,11 @@ import msgspec
 from sqlalchemy import insert
 
 from joulebook.accounts.models import User
+from joulebook.alerts.deferral import find_quiet_hours_end
 from joulebook.alerts.models import AlertEvent
 from joulebook.database import db
 from joulebook.logbook.alert_selection import Alert, AlertHistory, select_alerts
 from joulebook.logbook.alert_types import CATEGORY_BY_ALERT_TYPE, DIAGNOSTICS_ALERT_TYPES, AlertType
-from joulebook.logbook.quiet_hours import compute_deferred_until
 from joulebook.logbook.signals import UnixTime
 from joulebook.telemetry.runs import CarRun
 from joulebook.telemetry.times import to_datetime
@@ -56,5 +56,5 @@ def _build_row(run: CarRun, alert: Alert, now: datetime) -> dict[str, Any]:
         "type": alert_type,
         "at": to_datetime(alert.at),
         "details": alert.condition.details,
-        "deferred_until": compute_deferred_until(alert_type, now, user.quiet_start, user.quiet_end, user.zone_info),
+        "deferred_until": find_quiet_hours_end(user, alert_type, now),
     }

@@ -4,9 +4,10 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 
 from joulebook.accounts.models import User
+from joulebook.alerts.deferral import find_quiet_hours_end
 from joulebook.alerts.models import AlertEvent
 from joulebook.alerts.responses import build_alert_response
-from joulebook.alerts.schemas import AlertList, AlertPage
+from joulebook.alerts.schemas import AlertList, AlertPage, AlertResponse
 from joulebook.api.errors import NotFoundError
 from joulebook.api.pagination import PageQuery, fetch_page
 from joulebook.auth.models import AuthSession
@@ -14,7 +15,7 @@ from joulebook.cars.service import list_user_cars
 from joulebook.database import db
 from joulebook.services import get_now
 
-# Covers the longest quiet hours and a device that was off overnight.
+# Counts from the time an alert fell due, and covers a device that was off for a day and a night.
 PENDING_PERIOD = timedelta(hours=36)
 MAX_PENDING_COUNT = 50
 
@@ -30,17 +31,25 @@ def fetch_alert_page(user: User, query: PageQuery) -> AlertPage:
 
 def list_pending_alerts(session: AuthSession) -> AlertList:
     """Return the recent alerts that the device of session has not acknowledged and that fell due since it signed in."""
+    due_at = func.coalesce(AlertEvent.delivered_at, AlertEvent.deferred_until)
     alerts = db.session.scalars(
         select_user_alerts(session.user)
         .where(
-            AlertEvent.at > get_now() - PENDING_PERIOD,
-            func.coalesce(AlertEvent.delivered_at, AlertEvent.deferred_until) >= session.created_at,
+            due_at >= max(session.created_at, get_now() - PENDING_PERIOD),
             ~AlertEvent.acknowledged_session_ids.contains([session.id]),
         )
         .order_by(AlertEvent.at)
         .limit(MAX_PENDING_COUNT)
     )
-    return AlertList(items=[build_alert_response(alert) for alert in alerts])
+    return AlertList(items=[build_pending_response(alert, session.user) for alert in alerts])
+
+
+def build_pending_response(alert: AlertEvent, user: User) -> AlertResponse:
+    """A device that collects an earlier alert during quiet hours must not show it before their end."""
+    response = build_alert_response(alert)
+    if alert.delivered_at and (quiet_hours_end := find_quiet_hours_end(user, alert.type, get_now())):
+        return response.model_copy(update={"delivery_state": "deferred", "deferred_until": quiet_hours_end})
+    return response
 
 
 def acknowledge_alert(session: AuthSession, alert_id: UUID) -> None:

@@ -16,7 +16,8 @@ class AlertText(NamedTuple):
 
 
 def compose_alert_text(alert: AlertEvent, car: Car) -> AlertText:
-    name, details = car.name, alert.details
+    # A title is also an email subject, which cannot contain a line break.
+    name, details = " ".join(car.name.split()), alert.details
     time = format_time_phrase(alert.at, alert.deferred_until or alert.at, car.user.zone_info)
     level = describe_level(details)
     match alert.type:

@@ -1,10 +1,13 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 
+from joulebook.alerts.delivery import deliver_due_alerts
 from joulebook.alerts.tasks import deliver_alerts
+from joulebook.database import db
 from joulebook.mail import MailError
-from tests.factories import START_TIME, create_alert, create_client
+from tests.factories import START_TIME, create_alert, create_car, create_client
 
 QUIET_END = START_TIME + timedelta(hours=8)
 
@@ -126,3 +129,33 @@ def test_email_is_retried_after_an_smtp_failure(mailer, deliver_after):
     deliver_after(minutes=1)
 
     assert len(mailer.emails) == 1
+
+
+def test_alert_is_sent_again_with_the_same_id_after_a_crash_before_the_commit(car, push_sender, monkeypatch):
+    alert_id = create_alert(car).id
+    with monkeypatch.context() as patch:
+        patch.setattr(db.session, "commit", Mock(side_effect=ConnectionError))
+        with pytest.raises(ConnectionError):
+            deliver_due_alerts()
+    db.session.rollback()
+
+    deliver_alerts()
+
+    assert [alert.id for alert in push_sender.sent_alerts] == [alert_id, alert_id]
+
+
+def test_old_condition_that_was_just_reported_is_pending(car, client):
+    alert = create_alert(car, at=START_TIME - timedelta(days=3))
+
+    deliver_alerts()
+
+    assert get_pending_ids(client) == [str(alert.id)]
+
+
+def test_email_subject_has_no_line_break_from_the_car_name(user, mailer, deliver_after):
+    create_alert(create_car(user, name="Blue\nComet"))
+    deliver_after(seconds=1)
+
+    deliver_after(minutes=2)
+
+    assert [email.subject for email in mailer.emails] == ["Blue Comet was left unlocked"]

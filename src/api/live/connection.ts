@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 
+import type { Alert } from '../alerts/api';
 import type { Snapshot } from '../cars/api';
 
 export interface LiveEvents {
@@ -8,7 +9,7 @@ export interface LiveEvents {
   connect_error: Error;
   snapshot: { carId: string; snapshot: Snapshot };
   logbook: { carId: string; changed: ('trips' | 'charges' | 'capacity')[] };
-  alert: unknown;
+  alert: Alert;
 }
 
 export interface LiveConnection {

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { cancelCarAlerts } from '@/push/delivery';
 import { useServices } from '@/services';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { clearRemovedCar } from '@/widgets/externalCaches';
@@ -95,6 +96,7 @@ export function useRemoveCar(carId: string): UseMutationResult<void, Error, void
       queryClient.setQueryData<Car[]>(queryKeys.cars, (cars) => cars?.filter(({ id }) => id !== carId));
       // The offline copy must not keep the erased car's trips and positions.
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(carId) });
+      void cancelCarAlerts(services, carId);
       void clearRemovedCar(services, carId);
     },
     onSettled: () => refreshCarsAndLinks(queryClient),

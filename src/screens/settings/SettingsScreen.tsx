@@ -10,6 +10,7 @@ import { type ThemePreference, useThemeStore } from '@/store/theme';
 import { AccountCard } from '../account/AccountCard';
 import { AccountMenuGroup } from '../account/AccountMenuGroup';
 import { DataMenuGroup } from '../account/DataMenuGroup';
+import { AlertsMenuRow } from '../alerts/AlertsMenuRow';
 import { CarsMenuGroup } from '../link/CarsMenuGroup';
 import { SubscriptionBadge } from '../paywall/SubscriptionBadge';
 import { TariffsMenuRow } from '../tariffs/TariffsMenuRow';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement | null {
       <AccountCard email={account.email} onPress={openSubscription} />
       <CarsMenuGroup />
       <MenuGroup title={t('alertsAndCosts')}>
+        <AlertsMenuRow />
         <TariffsMenuRow />
         <MenuRow
           icon="home-outline"

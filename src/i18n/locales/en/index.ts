@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as alerts } from './alerts.json';
 export { default as app } from './app.json';
 export { default as car } from './car.json';
 export { default as charging } from './charging.json';

@@ -1,0 +1,58 @@
+import type { Alert } from '@/api/alerts/api';
+import type { Services } from '@/services';
+import { getSessionToken } from '@/services/sessionToken';
+import { createSerialQueue } from '@/utils/serialQueue';
+
+import { clearHandledAlerts, type HandledAlert, loadHandledAlerts, saveHandledAlert } from './handledAlerts';
+
+/** The socket and a collection can bring the same alert at the same time, and a sign-out can overtake both. */
+const enqueue = createSerialQueue();
+
+/** Whether a change of quiet hours has moved an alert that is still scheduled. */
+function isRescheduled({ showAtMs }: HandledAlert, deferredUntil: Date | null, now: Date): boolean {
+  return showAtMs !== null && showAtMs > now.getTime() && showAtMs !== deferredUntil?.getTime();
+}
+
+/** Shows or schedules `alert` unless this device has done so. Resolves to false if the user will not see it. */
+async function presentAlertOnce(services: Services, alert: Alert): Promise<boolean> {
+  if (!(await getSessionToken(services))) return false;
+
+  const { id, carId, type, category, title, body } = alert;
+  const now = services.clock.now();
+  const deferredUntil = alert.deferredUntil ? new Date(alert.deferredUntil) : null;
+  const handled = (await loadHandledAlerts()).find((candidate) => candidate.id === id);
+  if (handled && !isRescheduled(handled, deferredUntil, now)) return true;
+
+  const showAt = alert.deliveryState === 'deferred' && deferredUntil && deferredUntil > now ? deferredUntil : null;
+  // Saved last: a crash in between repeats a notification, which replaces the first, rather than losing it.
+  const isAccepted = await services.push.schedule({ id, carId, type, category, title, body, showAt });
+  if (isAccepted) await saveHandledAlert({ id, carId, showAtMs: showAt?.getTime() ?? null, savedAtMs: now.getTime() });
+  return isAccepted;
+}
+
+/** An alert that the system blocks stays unacknowledged, so that the server emails it. */
+export async function deliverAlerts(services: Services, alerts: Alert[]): Promise<void> {
+  await Promise.all(
+    alerts.map(async (alert) => {
+      if (await enqueue(() => presentAlertOnce(services, alert))) await services.api.alerts.acknowledgeAlert(alert.id);
+    }),
+  );
+}
+
+/** The background job. It rejects when a request fails. */
+export async function collectPendingAlerts(services: Services): Promise<void> {
+  await deliverAlerts(services, await services.api.alerts.listPendingAlerts());
+}
+
+export function cancelCarAlerts({ push }: Services, carId: string): Promise<void> {
+  return enqueue(async () => {
+    const carAlerts = (await loadHandledAlerts()).filter((alert) => alert.carId === carId);
+    await Promise.all(carAlerts.map(({ id }) => push.cancel(id)));
+  });
+}
+
+export function clearAlerts({ push }: Services): Promise<void> {
+  return enqueue(async () => {
+    await Promise.all([push.cancelAll(), clearHandledAlerts()]);
+  });
+}

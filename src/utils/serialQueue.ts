@@ -1,0 +1,11 @@
+export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that starts each task after the previous one has settled. */
+export function createSerialQueue(): Enqueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
