@@ -3,9 +3,11 @@
 from typing import Any
 
 from flask import Response
+from flask.json.provider import DefaultJSONProvider
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from pydantic import BaseModel
+from pydantic_core import from_json
 from redis import Redis
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -66,7 +68,15 @@ BLUEPRINTS = [
 ]
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        """Raise ValueError for deeply nested input, on which the standard parser raises RecursionError."""
+        return from_json(s)
+
+
 class JoulebookApp(OpenAPI):
+    json_provider_class = JsonProvider
+
     def make_response(self, rv: Any) -> Response:
         """Accept two more return values from a view: a Pydantic model (200) and None (204)."""
         if isinstance(rv, BaseModel):

@@ -3,5 +3,7 @@
 from celery import Celery
 
 from joulebook.app import create_app
+from joulebook.logs import configure_logging
 
 celery: Celery = create_app().extensions["celery"]
+configure_logging()

@@ -1,10 +1,16 @@
 """A car with one of every kind of record, made by the real ingest path."""
 
+from sqlalchemy import select
+
 from dev.fake_tesla.links import attach_link
 from dev.simulator import CarSimulator
+from joulebook.alerts.models import AlertEvent
+from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.telemetry.ingest import ingest_messages
 from joulebook.telemetry.processor import process_due_cars
+from joulebook.tesla.models import TeslaAccount
+from joulebook.trips.models import Trip
 from tests.charges.factories import PEAK_TARIFF, save_tariffs
 from tests.folding import encode_messages
 
@@ -23,3 +29,12 @@ def record_history(car, client, clock):
     save_tariffs(client, PEAK_TARIFF)
     simulator = CarSimulator(vin=car.vin, soc_pct=30).charge(to_soc=80).unplug()
     ingest_simulation(simulator.drive(km=12, outage_seconds=90).park(minutes=6), clock)
+
+
+def record_resources(car, client, clock):
+    """Record the history, and return its ids by the names of the API parameters that take them."""
+    record_history(car, client, clock)
+    models = {"trip_id": Trip, "charge_id": ChargeSession, "alert_id": AlertEvent, "account_id": TeslaAccount}
+    return {"car_id": car.id, "carId": car.id} | {
+        name: db.session.scalars(select(model.id)).one() for name, model in models.items()
+    }

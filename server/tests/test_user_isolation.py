@@ -1,16 +1,10 @@
 """Walks every operation of the OpenAPI file, so a new route is covered without a new test."""
 
 import pytest
-from sqlalchemy import select
 
-from joulebook.alerts.models import AlertEvent
 from joulebook.app import create_api
-from joulebook.charges.models import ChargeSession
-from joulebook.database import db
-from joulebook.tesla.models import TeslaAccount
-from joulebook.trips.models import Trip
 from tests.factories import create_client, create_user
-from tests.history import record_history
+from tests.history import record_resources
 
 OPERATIONS = [
     (method.upper(), path, operation)
@@ -29,11 +23,7 @@ BODIES = {
 
 @pytest.fixture
 def resource_ids(car, client, clock):
-    record_history(car, client, clock)
-    models = {"trip_id": Trip, "charge_id": ChargeSession, "alert_id": AlertEvent, "account_id": TeslaAccount}
-    return {"car_id": car.id, "carId": car.id} | {
-        name: db.session.scalars(select(model.id)).one() for name, model in models.items()
-    }
+    return record_resources(car, client, clock)
 
 
 def send_request(client, method, path, operation, resource_ids):

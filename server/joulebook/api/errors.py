@@ -4,12 +4,12 @@ import logging
 import math
 from datetime import timedelta
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from pydantic import ValidationError
 from redis.exceptions import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from joulebook.api.schemas import ApiModel
 
@@ -62,6 +62,11 @@ def build_http_error_response(error: HTTPException) -> Response:
     return response
 
 
+def build_too_large_response(_error: RequestEntityTooLarge) -> Response:
+    message = f"The body must be at most {request.max_content_length} bytes"
+    return build_error_response(ApiError(413, "request_entity_too_large", message))
+
+
 def build_unavailable_response(error: Exception) -> Response:
     logger.error("Request failed with %s", type(error).__name__)
     return build_error_response(ApiError(503, "service_unavailable", "PostgreSQL or Redis is unavailable"))
@@ -70,5 +75,6 @@ def build_unavailable_response(error: Exception) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(HTTPException, build_http_error_response)
+    app.register_error_handler(RequestEntityTooLarge, build_too_large_response)
     for error_class in (OperationalError, PoolTimeoutError, RedisError):
         app.register_error_handler(error_class, build_unavailable_response)

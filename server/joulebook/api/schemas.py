@@ -73,7 +73,9 @@ LocalMonth = Annotated[
     date,
     BeforeValidator(parse_month),
     PlainSerializer(lambda value: f"{value:%Y-%m}", when_used="json"),
-    WithJsonSchema({"type": "string", "pattern": MONTH_PATTERN}),
+    WithJsonSchema({"type": "string", "pattern": MONTH_PATTERN}, mode="validation"),
+    # A response can hold a month before the earliest one that a request accepts.
+    WithJsonSchema({"type": "string", "pattern": r"^[0-9]{4}-(0[1-9]|1[0-2])$"}, mode="serialization"),
 ]
 TimeOfDay = Annotated[
     time,

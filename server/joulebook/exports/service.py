@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from uuid import UUID
 
 from flask import Response, stream_with_context
 from sqlalchemy import select
@@ -6,6 +7,7 @@ from sqlalchemy.orm import undefer
 
 from joulebook.accounts.models import User
 from joulebook.api.pagination import iterate_rows
+from joulebook.database import db
 from joulebook.exports.account_formats import stream_account_json, stream_account_zip
 from joulebook.exports.csv_format import stream_csv
 from joulebook.exports.schemas import AccountExportRequest, TripExportQuery
@@ -32,10 +34,14 @@ def build_trip_export(user: User, query: TripExportQuery) -> Response:
 
 
 def build_account_export(user: User, request: AccountExportRequest) -> Response:
-    tables = list_account_tables(user)
-    if request.format == "json":
-        return build_download(user, "export", "json", stream_account_json(tables, get_now()))
-    return build_download(user, "export", "zip", stream_account_zip(tables))
+    extension = "json" if request.format == "json" else "zip"
+    return build_download(user, "export", extension, stream_account(user.id, extension))
+
+
+def stream_account(user_id: UUID, extension: str) -> Iterator[bytes]:
+    # The view's database session is closed before the stream starts, which detaches the rows that it loaded.
+    tables = list_account_tables(db.session.get_one(User, user_id))
+    yield from stream_account_json(tables, get_now()) if extension == "json" else stream_account_zip(tables)
 
 
 def build_download(user: User, name: str, extension: str, chunks: Iterator[str] | Iterator[bytes]) -> Response:

@@ -1,10 +1,10 @@
-import logging
 import signal
 from contextlib import closing
 from threading import Event
 
 from flask.cli import AppGroup
 
+from joulebook.logs import configure_logging
 from joulebook.services import get_settings
 from joulebook.telemetry.consumer import run_consumer
 from joulebook.telemetry.sources import open_source
@@ -15,7 +15,7 @@ telemetry_commands = AppGroup("telemetry", help="Receive the cars' telemetry.")
 @telemetry_commands.command("consume")
 def consume_telemetry() -> None:
     """Store the records from TELEMETRY_BROKER_URL until SIGTERM or SIGINT."""
-    logging.basicConfig(level=logging.INFO)
+    configure_logging()
     stop_event = Event()
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         signal.signal(signal_number, lambda *_: stop_event.set())

@@ -31,6 +31,8 @@ def complete_authorization(user: User, code: str, state: str) -> UUID:
     """Return the account's id. Authorizing a known Tesla account again reconnects its cars."""
     if not get_services().redis.delete(_build_state_key(user, state)):
         raise ApiError(422, "authorization_expired", "state is unknown, expired or used", field="state")
+    # Releases the database connection while Tesla answers.
+    db.session.commit()
     try:
         tokens = exchange_code(get_settings().tesla, code)
     except TeslaUnavailableError:

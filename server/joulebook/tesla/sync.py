@@ -53,6 +53,8 @@ def sync_account(account_id: UUID) -> None:
 
 def _sync_links(api: FleetApi, account_id: UUID) -> None:
     vins = db.session.scalars(select(CarLink.vin).where(CarLink.account_id == account_id)).all()
+    # Releases the database connection while Tesla answers.
+    db.session.commit()
     owned_vehicles = {vehicle.vin: vehicle for vehicle in api.list_vehicles() if vehicle.is_owned}
     # Cars that have left the account come first: a later failure must not keep them recording.
     for link in lock_links(CarLink.account_id == account_id, CarLink.vin.in_(set(vins) - owned_vehicles.keys())):

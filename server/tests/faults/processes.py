@@ -1,0 +1,69 @@
+"""Child processes on loopback, and polling for their effects."""
+
+import os
+import signal
+import socket
+import subprocess
+import time
+from contextlib import suppress
+
+import pytest
+
+LOOPBACK_HOST = "127.0.0.1"
+WAIT_TIMEOUT_SECONDS = 120
+POLL_INTERVAL_SECONDS = 0.1
+
+
+def find_free_port():
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        return listener.getsockname()[1]
+
+
+def wait_until(condition, description):
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not condition():
+        if time.monotonic() > deadline:
+            pytest.fail(f"Timed out after {WAIT_TIMEOUT_SECONDS} s waiting for {description}")
+        time.sleep(POLL_INTERVAL_SECONDS)
+
+
+class ChildProcess:
+    """Runs in its own process group, so that a signal also reaches the children that it forks."""
+
+    def __init__(self, arguments, environment, working_directory, log_path):
+        self.arguments = arguments
+        self.environment = environment
+        self.working_directory = working_directory
+        self.log_path = log_path
+        self._process = None
+
+    @property
+    def is_running(self):
+        return self._process is not None and self._process.poll() is None
+
+    def start(self):
+        with self.log_path.open("ab") as log_file:
+            self._process = subprocess.Popen(
+                self.arguments,
+                env=self.environment,
+                cwd=self.working_directory,
+                stdin=subprocess.DEVNULL,
+                stdout=log_file,
+                stderr=log_file,
+                start_new_session=True,
+            )
+
+    def send_signal(self, signal_number):
+        os.killpg(self._process.pid, signal_number)
+
+    def wait_for_exit(self):
+        return self._process.wait(WAIT_TIMEOUT_SECONDS)
+
+    def kill(self):
+        if self.is_running:
+            with suppress(ProcessLookupError):
+                self.send_signal(signal.SIGKILL)
+            self.wait_for_exit()
+
+    def read_log(self):
+        return self.log_path.read_text() if self.log_path.exists() else ""
