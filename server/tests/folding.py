@@ -30,9 +30,10 @@ def remove_fields(records, *field_names):
     ]
 
 
-def build_logbook(simulator, *, without=()):
-    """Return the fold at the simulator's time, as if the car never sent the fields in without."""
+def build_logbook(simulator, *, without=(), lost_records=()):
+    """Return the fold at the simulator's time, as if the car never sent the fields in without, nor lost_records."""
     fold = Fold(LogbookState(), FOLD_SETTINGS)
-    apply_records(fold, decode_records(remove_fields(simulator.records, *without)))
+    records = [record for record in simulator.records if record not in lost_records]
+    apply_records(fold, decode_records(remove_fields(records, *without)))
     advance_time(fold, simulator.now.timestamp())
     return fold

@@ -18,6 +18,7 @@ MAX_FIX_SPEED_KMH = 300
 DESTINATION_RADIUS_KM = 0.3
 # Starting lasts a few seconds. When it lasts longer under power, the change to Charging was lost.
 MAX_STARTING_SECONDS = 30
+MAX_SEAT_FLICKER_SECONDS = 60
 WORK_LABEL = "Work"
 
 
@@ -48,16 +49,29 @@ def reports_driving(signals: Signals) -> bool:
     return signals.gear != "P" and (signals.gear is not None or bool(signals.speed_kmh))
 
 
-def infer_park(state: LogbookState, record: Record) -> Record:
-    """Return record with gear P when the driver has left a standing car.
+def infer_gear(state: LogbookState, record: Record) -> Record:
+    """Return record with gear P when the driver has left a standing car, and with D when that proves to be a flicker.
 
     A parked car's gear soon turns invalid, so no resend repairs a P that was lost in transit.
     """
     signals = record.signals
-    has_driver_left = state.is_driving and signals.driver_seat_occupied is False
-    if has_driver_left and state.signals.speed_kmh == 0 and not reports_driving(signals):
+    if signals.gear or signals.speed_kmh:
+        state.park_inferred_at = None
+        return record
+    is_standing = 0 in (signals.speed_kmh, state.signals.speed_kmh)
+    if state.is_driving and is_standing and signals.driver_seat_occupied is False:
+        state.park_inferred_at = record.at
         return Record(record.at, replace(signals, gear="P"))
+    if signals.driver_seat_occupied and _is_seat_flicker(state, record):
+        state.park_inferred_at = None
+        return Record(record.at, replace(signals, gear="D"))
     return record
+
+
+def _is_seat_flicker(state: LogbookState, record: Record) -> bool:
+    inferred_at = state.park_inferred_at
+    is_plugged_in = (record.signals.charge_state or state.signals.charge_state) not in (None, "Disconnected")
+    return inferred_at is not None and record.at - inferred_at <= MAX_SEAT_FLICKER_SECONDS and not is_plugged_in
 
 
 def reset_charge_signals(signals: Signals) -> None:

@@ -4,12 +4,32 @@ from joulebook.logbook.car_state import get_place
 from joulebook.logbook.drafts import SessionDraft
 from joulebook.logbook.series import build_sample_row
 from joulebook.logbook.signals import Record, UnixTime
-from joulebook.logbook.state import LogbookState
+from joulebook.logbook.state import ChargeBaseline, LogbookState
 
 # After this long without a record the last power value is no longer trusted, and the curves have a gap.
 POWER_HOLD_SECONDS = 5 * 60
 # Short enough that the charge itself has hardly raised the SOC.
 WAKE_SOC_SECONDS = 30
+# A resend repairs a lost change to Charging within this time.
+MAX_BASELINE_AGE_SECONDS = 11 * 60
+# 5 points of the smallest pack. A larger rise is an unrecorded charge, and must not count twice.
+MAX_MISSED_ENERGY_KWH = 2.5
+
+
+def find_charge_baseline(state: LogbookState, at: UnixTime) -> ChargeBaseline:
+    """Return the current readings, or the last ones before the battery began to gain energy unannounced."""
+    signals, baseline = state.signals, state.charge_baseline
+    if baseline and baseline.dc_energy_kwh is not None and at - baseline.at <= MAX_BASELINE_AGE_SECONDS:
+        missed_energy_kwh = (signals.dc_energy_kwh or 0) - baseline.dc_energy_kwh
+        if 0 < missed_energy_kwh <= MAX_MISSED_ENERGY_KWH:
+            return baseline
+    return ChargeBaseline(at, signals.soc_pct, signals.ac_energy_kwh, signals.dc_energy_kwh)
+
+
+def update_charge_baseline(state: LogbookState, at: UnixTime) -> None:
+    is_waiting = state.signals.charge_state in ("NoPower", "Stopped", "Starting") and not state.is_charge_started
+    is_counted = state.session is not None and state.session.has_had_power and state.session.is_counting(at)
+    state.charge_baseline = find_charge_baseline(state, at) if is_waiting and not is_counted else None
 
 
 def record_session_readings(state: LogbookState, record: Record, silence_seconds: float) -> None:

@@ -2,7 +2,7 @@
 
 from joulebook.logbook.alert_conditions import add_past_event, begin_condition, clear_condition
 from joulebook.logbook.car_state import get_place, reports_charging, reset_charge_signals
-from joulebook.logbook.charge_readings import take_sample
+from joulebook.logbook.charge_readings import find_charge_baseline, take_sample, update_charge_baseline
 from joulebook.logbook.drafts import ChargeStatus, EnergyCounter, SessionDraft
 from joulebook.logbook.signals import Signals, UnixTime
 from joulebook.logbook.state import MIN_START_INTERVAL_SECONDS, ChargeStall, Fold, LogbookState
@@ -45,6 +45,7 @@ def update_session(fold: Fold, at: UnixTime) -> None:
         if signals.charge_state == "Complete" or (session.has_had_power and _is_stopped_at_limit(signals)):
             _finish_session(fold, session, at)
     _update_stall(state, at)
+    update_charge_baseline(state, at)
 
 
 def end_session_for_drive(fold: Fold, at: UnixTime) -> None:
@@ -57,7 +58,7 @@ def end_session_for_drive(fold: Fold, at: UnixTime) -> None:
 def _disconnect_cable(fold: Fold, at: UnixTime) -> None:
     _close_session(fold, at)
     fold.state.is_charge_started = fold.state.has_session_since_plug_in = False
-    fold.state.charge_stall = None
+    fold.state.charge_stall = fold.state.charge_baseline = None
 
 
 def _close_session(fold: Fold, at: UnixTime) -> None:
@@ -70,20 +71,23 @@ def _close_session(fold: Fold, at: UnixTime) -> None:
 
 
 def _create_session(state: LogbookState, status: ChargeStatus, at: UnixTime) -> SessionDraft:
-    signals = state.signals
-    return SessionDraft(
+    signals, baseline = state.signals, find_charge_baseline(state, at)
+    session = SessionDraft(
         status=status,
         opened_at=at,
         start_at=at,
         stopped_at=at,
         place=get_place(state),
-        start_soc=signals.soc_pct,
+        start_soc=baseline.soc_pct,
         end_soc=signals.soc_pct,
         limit_soc=signals.charge_limit_soc_pct,
         is_dc=bool(signals.fast_charger_present),
-        ac_counter=EnergyCounter(signals.ac_energy_kwh),
-        dc_counter=EnergyCounter(signals.dc_energy_kwh),
+        ac_counter=EnergyCounter(baseline.ac_energy_kwh),
+        dc_counter=EnergyCounter(baseline.dc_energy_kwh),
     )
+    session.ac_counter.add_reading(signals.ac_energy_kwh)
+    session.dc_counter.add_reading(signals.dc_energy_kwh)
+    return session
 
 
 def _activate_session(fold: Fold, at: UnixTime) -> SessionDraft:

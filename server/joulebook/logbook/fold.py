@@ -7,7 +7,7 @@ from joulebook.logbook.car_state import (
     SLEEP_TIMEOUT_SECONDS,
     drop_implausible_signals,
     find_contact_before_drive,
-    infer_park,
+    infer_gear,
     merge_signals,
     reports_driving,
 )
@@ -61,7 +61,7 @@ def _apply_timeouts(fold: Fold, until: UnixTime) -> None:
 
 def _apply_record(fold: Fold, record: Record) -> None:
     state = fold.state
-    record = infer_park(state, drop_implausible_signals(state, record))
+    record = infer_gear(state, drop_implausible_signals(state, record))
     is_driving = reports_driving(record.signals)
     is_trip_starting = is_driving and state.last_record_at is not None and get_open_trip(state) is None
     previous_contact = find_contact_before_drive(state, record.at) if is_trip_starting else None

@@ -117,6 +117,9 @@ def parse_energy_intervals(rows: Sequence[SeriesRow], source: EnergySource) -> l
             flow_spans.append((flow_spans.pop()[0] if is_contiguous else previous_row[0], row[0]))
         if row[column] > spread_energy:
             energy_kwh = (row[column] - spread_energy) / ENERGY_SCALE
+            if not previous_row[IS_FLOWING_COLUMN] and row[0] > previous_row[0]:
+                # Power resumed at an unknown time during the pause.
+                flow_spans.append((previous_row[0], row[0]))
             if flow_spans or not intervals:
                 intervals += _spread_energy(energy_kwh, flow_spans or [(row[0], row[0])])
             else:

@@ -23,6 +23,15 @@ class SocReading(Struct, frozen=True, array_like=True):
     soc_pct: float
 
 
+class ChargeBaseline(Struct, frozen=True, array_like=True):
+    """The readings from which a session counts."""
+
+    at: UnixTime
+    soc_pct: float | None
+    ac_energy_kwh: float | None
+    dc_energy_kwh: float | None
+
+
 class ChargeStall(Struct, frozen=True, array_like=True):
     """A lack of power, which sets the session's status to outcome unless it ends before its timeout."""
 
@@ -48,7 +57,10 @@ class LogbookState(Struct, omit_defaults=True):
     soc_baseline: SocReading | None = None
 
     is_driving: bool = False
+    park_inferred_at: UnixTime | None = None
     is_charge_started: bool = False
+    # Kept while the cable is in and no charge is reported.
+    charge_baseline: ChargeBaseline | None = None
     has_session_since_plug_in: bool = False
     charge_stall: ChargeStall | None = None
     trip: TripDraft | None = None

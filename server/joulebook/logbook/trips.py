@@ -3,6 +3,7 @@
 from msgspec.structs import replace
 
 from joulebook.logbook.car_state import get_place, reports_driving
+from joulebook.logbook.charge_readings import find_charge_baseline
 from joulebook.logbook.drafts import LATE_READING_SECONDS, Contact, RouteCursor, TripDraft
 from joulebook.logbook.signals import Record, Signals, UnixTime
 from joulebook.logbook.state import MIN_START_INTERVAL_SECONDS, Fold, LogbookState
@@ -87,6 +88,9 @@ def record_trip_end_readings(state: LogbookState, at: UnixTime) -> None:
     if trip is None or not trip.accepts_readings:
         return
     if at > (trip.end_at or trip.parked_at or trip.last_movement_at) + LATE_READING_SECONDS:
+        return
+    if state.charge_baseline and find_charge_baseline(state, at).at < at:
+        # The battery is charging, although the change to Charging was lost.
         return
     trip.end_place = get_place(state)
     soc_pct = state.signals.soc_pct

@@ -106,7 +106,7 @@ def detect_unrecorded_charge(fold: Fold, at: UnixTime, soc_pct: float) -> None:
         return
     if session and _continues_unrecorded_session(session, at, soc_pct):
         session.stopped_at, session.end_soc = at, soc_pct
-    elif soc_pct - baseline.soc_pct >= MIN_UNRECORDED_SOC_RISE_PCT:
+    elif round(soc_pct - baseline.soc_pct, 6) >= MIN_UNRECORDED_SOC_RISE_PCT:
         end_at = trip.start_at if trip else at
         replace_session(fold, _create_unrecorded_session(state, baseline, end_at, soc_pct))
         if trip:

@@ -34,6 +34,43 @@ def test_dc_session_bills_battery_energy():
     assert session.energy_added_kwh == session.battery_energy_kwh == pytest.approx(30, abs=0.1)
 
 
+@pytest.mark.parametrize(("is_dc", "is_scheduled"), [(True, False), (False, False), (False, True)])
+def test_lost_change_to_charging_loses_no_energy(is_dc, is_scheduled):
+    simulator = CarSimulator(soc_pct=20, has_noise=True)
+    if is_scheduled:
+        simulator.schedule_charge().wait(minutes=3)
+    records = simulator.charge(to_soc=60, is_dc=is_dc).wait(minutes=3).records
+    start_record = next(record for record in records if "DetailedChargeStateCharging" in str(record))
+    [expected] = build_logbook(simulator).sessions
+
+    [session] = build_logbook(simulator, lost_records=[start_record]).sessions
+
+    assert session.energy_added_kwh == expected.energy_added_kwh
+    assert session.start_soc == pytest.approx(expected.start_soc, abs=0.5)
+
+
+def test_preheating_before_charge_is_not_billed_to_session():
+    simulator = CarSimulator().schedule_charge().wait(minutes=3)
+    simulator.send_values({"ACChargingPower": 5, "ACChargingEnergyIn": 0.4}).wait(minutes=1)
+    simulator.send_values({"DetailedChargeState": "DetailedChargeStateCharging"}).wait(minutes=1)
+    simulator.send_values({"ACChargingEnergyIn": 0.5})
+
+    [session] = build_logbook(simulator).sessions
+
+    assert session.energy_added_kwh == pytest.approx(0.1)
+
+
+def test_energy_of_charge_resumed_offline_is_spread_over_pause():
+    simulator = CarSimulator(soc_pct=30).charge(minutes=10).schedule_charge().wait(minutes=3).disconnect()
+    simulator.wait(hours=4).charge(to_soc=80).reconnect()
+    [session] = build_logbook(simulator).sessions
+
+    last_interval = parse_energy_intervals(session.samples.rows, "ac_counter")[-1]
+
+    assert last_interval.end_at == simulator.now
+    assert last_interval.energy_kwh == pytest.approx(session.energy_added_kwh - 11 / 6, abs=0.05)
+
+
 def test_manual_unplug_completes_session():
     assert get_statuses(CarSimulator().charge(minutes=10).unplug().wait(minutes=5)) == ["completed"]
 

@@ -29,6 +29,21 @@ def test_driver_leaving_standing_car_ends_trip_when_park_record_is_lost():
     assert get_distances(simulator) == pytest.approx([3, 2], abs=0.01)
 
 
+def test_seat_sensor_flicker_does_not_split_trip_at_long_standstill():
+    simulator = CarSimulator().drive(km=3).send_values({"DriverSeatOccupied": False}).wait(seconds=2)
+    simulator.send_values({"DriverSeatOccupied": True}).disconnect().wait(minutes=8).reconnect()
+    simulator.drive(km=2).park(minutes=6)
+
+    assert get_distances(simulator) == pytest.approx([5], abs=0.01)
+
+
+def test_driver_returning_to_seat_does_not_undo_reported_park():
+    simulator = CarSimulator().drive(km=3).send_values({"DriverSeatOccupied": False}).park().wait(seconds=10)
+    simulator.send_values({"DriverSeatOccupied": True, "Gear": None}).wait(minutes=8).drive(km=2).park(minutes=6)
+
+    assert get_distances(simulator) == pytest.approx([3, 2], abs=0.01)
+
+
 def test_stop_longer_than_park_timeout_splits_trip():
     simulator = CarSimulator().drive(km=3).park(minutes=6).drive(km=2).park(minutes=6)
 
@@ -59,6 +74,15 @@ def test_charge_ends_trip_at_once_and_keeps_its_soc():
 
     assert trip.end_at is not None
     assert trip.end_soc < trip.start_soc == 50
+
+
+def test_lost_change_to_charging_does_not_raise_end_soc_of_trip():
+    simulator = CarSimulator(soc_pct=20).drive(km=3).charge(to_soc=40, is_dc=True)
+    start_record = next(record for record in simulator.records if "DetailedChargeStateCharging" in str(record))
+
+    [trip] = build_logbook(simulator, lost_records=[start_record]).trips
+
+    assert trip.end_soc == pytest.approx(simulator.true_sessions[0].start_soc_pct, abs=0.1)
 
 
 def test_trip_without_park_ends_at_last_movement_after_an_hour():
