@@ -1,20 +1,24 @@
 """Socket.IO updates. Any process can emit; Redis carries the event to the process that holds the socket."""
 
-from datetime import timedelta
+import logging
+import time
+from collections.abc import Iterable
 from typing import Any, cast
 from uuid import UUID
 
 from flask import Flask, current_app, request
-from flask import session as socket_session
+from flask.ctx import AppContext
 from flask_socketio import SocketIO, join_room
+from sqlalchemy.exc import SQLAlchemyError
 
 from joulebook.auth.sessions import find_session
-from joulebook.services import build_redis_key, get_services
+from joulebook.database import db
+from joulebook.presence import RENEWAL_INTERVAL, add_connection, delete_connection, renew_connection
 from joulebook.settings import Settings
 
 MAX_CLIENT_MESSAGE_BYTES = 4096
-SOCKET_INDEX_TTL = timedelta(days=30)
-SOCKET_INDEX_KEY_NAME = "socket_index_key"
+
+logger = logging.getLogger(__name__)
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:
@@ -39,15 +43,26 @@ def accept_connection(auth: object = None) -> bool:
     if session is None:
         return False
     join_room(build_user_room(session.user_id))
-    socket_session[SOCKET_INDEX_KEY_NAME] = socket_index_key = build_socket_index_key(session.id)
-    redis = get_services().redis
-    redis.sadd(socket_index_key, get_socket_id())
-    redis.expire(socket_index_key, SOCKET_INDEX_TTL)
+    add_connection(get_socket_id(), session.id)
+    get_socketio().start_background_task(renew_until_disconnected, current_app.app_context(), get_socket_id())
     return True
 
 
+def renew_until_disconnected(app_context: AppContext, socket_id: str) -> None:
+    with app_context:
+        while True:
+            time.sleep(RENEWAL_INTERVAL.total_seconds())
+            if not get_socketio().server.rooms(socket_id):  # type: ignore[attr-defined]
+                return
+            try:
+                renew_connection(socket_id)
+            except SQLAlchemyError as error:
+                db.session.rollback()
+                logger.warning("Could not renew a socket's presence: %s", type(error).__name__)
+
+
 def remove_connection(_reason: object = None) -> None:
-    get_services().redis.srem(socket_session[SOCKET_INDEX_KEY_NAME], get_socket_id())
+    delete_connection(get_socket_id())
 
 
 def get_socket_id() -> str:
@@ -59,12 +74,9 @@ def emit_to_user(user_id: UUID, event: str, payload: dict[str, Any]) -> None:
     get_socketio().emit(event, payload, to=build_user_room(user_id))
 
 
-def disconnect_session_sockets(session_id: UUID) -> None:
-    redis = get_services().redis
-    socket_index_key = build_socket_index_key(session_id)
-    for socket_id in cast(set[bytes], redis.smembers(socket_index_key)):
-        get_socketio().server.disconnect(socket_id.decode())  # type: ignore[attr-defined]
-    redis.delete(socket_index_key)
+def disconnect_sockets(socket_ids: Iterable[str]) -> None:
+    for socket_id in socket_ids:
+        get_socketio().server.disconnect(socket_id)  # type: ignore[attr-defined]
 
 
 def get_socketio() -> SocketIO:
@@ -73,7 +85,3 @@ def get_socketio() -> SocketIO:
 
 def build_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
-
-
-def build_socket_index_key(session_id: UUID) -> str:
-    return build_redis_key(f"sockets:{session_id}")

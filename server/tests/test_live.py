@@ -1,13 +1,20 @@
 """Socket.IO over a real WebSocket and the real Redis message queue."""
 
 from contextlib import ExitStack
+from datetime import timedelta
 from threading import Event, Thread
 
 import pytest
 import socketio
+from sqlalchemy import select
 from werkzeug.serving import make_server
 
 from dev.simulator import CarSimulator
+from dev.waiting import wait_until
+from joulebook import live, presence
+from joulebook.auth.models import SocketConnection
+from joulebook.auth.tasks import purge_expired_credentials
+from joulebook.database import db
 from joulebook.live import emit_to_user
 from tests.factories import create_token, create_user
 from tests.history import ingest_simulation
@@ -62,3 +69,32 @@ def test_sign_out_closes_the_socket(connect_socket, user, anonymous_client):
     anonymous_client.delete("/auth/session", headers={"Authorization": f"Bearer {token}"})
 
     assert disconnected.wait(RECEIVE_TIMEOUT_SECONDS)
+
+
+def test_user_counts_as_connected_until_the_socket_closes(connect_socket, user):
+    user_ids = [user.id, create_user().id]
+    socket = connect_socket(create_token(user))
+    assert presence.filter_connected_user_ids(user_ids) == {user.id}
+
+    socket.disconnect()
+
+    wait_until(lambda: not presence.filter_connected_user_ids(user_ids), "the disconnect", RECEIVE_TIMEOUT_SECONDS)
+
+
+def test_connection_that_is_not_renewed_is_purged(connect_socket, user, monkeypatch):
+    monkeypatch.setattr(presence, "CONNECTION_TTL", timedelta(0))
+    connect_socket(create_token(user))
+
+    purge_expired_credentials()
+
+    assert presence.filter_connected_user_ids([user.id]) == set()
+
+
+def test_open_socket_renews_its_connection(connect_socket, user, monkeypatch):
+    monkeypatch.setattr(live, "RENEWAL_INTERVAL", timedelta(milliseconds=50))
+    expiry_query = select(SocketConnection.expires_at)
+
+    connect_socket(create_token(user))
+
+    first_expires_at = db.session.scalar(expiry_query)
+    wait_until(lambda: db.session.scalar(expiry_query) > first_expires_at, "a renewal", RECEIVE_TIMEOUT_SECONDS)

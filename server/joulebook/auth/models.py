@@ -1,5 +1,7 @@
 from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from joulebook.accounts.models import User
@@ -30,3 +32,13 @@ class AuthSession(Base):
     last_used_at: Mapped[datetime]
 
     user: Mapped[User] = relationship()
+
+
+class SocketConnection(Base):
+    """A device's open Socket.IO connection."""
+
+    __tablename__ = "socket_connections"
+
+    socket_id: Mapped[str] = mapped_column(primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(ForeignKey(AuthSession.id, ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]

@@ -8,7 +8,8 @@ from joulebook.auth.models import AuthSession
 from joulebook.auth.schemas import SignInResponse
 from joulebook.auth.sessions import create_session
 from joulebook.database import db
-from joulebook.live import disconnect_session_sockets
+from joulebook.live import disconnect_sockets
+from joulebook.presence import list_socket_ids
 from joulebook.services import get_now
 
 
@@ -21,8 +22,8 @@ def sign_in_with_code(email: str, code: str) -> SignInResponse:
 
 
 def end_sessions(sessions: Sequence[AuthSession]) -> None:
+    socket_ids = list_socket_ids([session.id for session in sessions])
     for session in sessions:
         db.session.delete(session)
     db.session.commit()
-    for session in sessions:
-        disconnect_session_sockets(session.id)
+    disconnect_sockets(socket_ids)

@@ -1,5 +1,7 @@
 """Reads the stored samples of a charge session."""
 
+from datetime import timedelta
+
 from joulebook.charges.models import ChargeSession
 from joulebook.logbook.series import (
     ChargeSample,
@@ -8,11 +10,16 @@ from joulebook.logbook.series import (
     decompress_rows,
     parse_energy_intervals,
     parse_samples,
+    take_last_rows,
 )
 
 
 def load_charge_samples(session: ChargeSession) -> list[ChargeSample]:
     return parse_samples(decompress_rows(session.encoded_curves))
+
+
+def load_last_charge_samples(session: ChargeSession, duration: timedelta) -> list[ChargeSample]:
+    return parse_samples(take_last_rows(decompress_rows(session.encoded_curves), duration))
 
 
 def load_energy_intervals(session: ChargeSession) -> list[EnergyInterval]:

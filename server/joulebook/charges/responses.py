@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import asdict
+from datetime import timedelta
 from decimal import Decimal
 from itertools import pairwise
 
@@ -9,7 +10,7 @@ from joulebook.accounts.locations import resolve_location_label
 from joulebook.accounts.models import User
 from joulebook.battery.service import find_session_estimate
 from joulebook.cars.models import Car
-from joulebook.charges.curves import load_charge_samples
+from joulebook.charges.curves import load_last_charge_samples
 from joulebook.charges.models import ChargeSession
 from joulebook.charges.pricing import calculate_session_cost
 from joulebook.charges.schemas import (
@@ -41,7 +42,8 @@ def build_charge_summary(session: ChargeSession, user: User) -> ChargeSummary:
 
 
 def build_live_charge(session: ChargeSession, car: Car) -> LiveCharge:
-    return _build_live_charge(session, car, load_charge_samples(session), load_session_schedule(session, car))
+    last_samples = load_last_charge_samples(session, timedelta(0))
+    return _build_live_charge(session, car, last_samples, load_session_schedule(session, car))
 
 
 def build_charge_detail(session: ChargeSession, car: Car) -> ChargeDetail:

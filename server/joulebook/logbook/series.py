@@ -1,11 +1,11 @@
 """The time series of trips and charge sessions: their integer rows, and the objects that readers get."""
 
 import zlib
+from bisect import bisect_right
 from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from itertools import accumulate, pairwise
-from operator import sub
+from operator import itemgetter, sub
 from typing import Literal, NamedTuple
 
 import msgspec
@@ -27,8 +27,7 @@ ENERGY_COLUMNS: dict[EnergySource, int] = {"ac_counter": 3, "dc_counter": 4, "po
 IS_FLOWING_COLUMN = 6
 
 
-@dataclass(frozen=True, slots=True)
-class TripPoint:
+class TripPoint(msgspec.Struct, frozen=True, gc=False):
     at: datetime
     lat: float
     lon: float
@@ -38,8 +37,7 @@ class TripPoint:
     """True when data is missing between the previous point and this one."""
 
 
-@dataclass(frozen=True, slots=True)
-class ChargeSample:
+class ChargeSample(msgspec.Struct, frozen=True, gc=False):
     at: datetime
     power_kw: float | None
     soc_pct: float | None
@@ -134,6 +132,17 @@ def _spread_energy(energy_kwh: float, spans: list[tuple[int, int]]) -> list[Ener
         EnergyInterval(_parse_time(start), _parse_time(end), energy_kwh * ((end - start) / duration if duration else 1))
         for start, end in spans
     ]
+
+
+def find_gaps(rows: Sequence[SeriesRow]) -> list[tuple[datetime, datetime]]:
+    """Return the times of the rows on both sides of each gap."""
+    return [(_parse_time(before[0]), _parse_time(after[0])) for before, after in pairwise(rows) if after[-1]]
+
+
+def take_last_rows(rows: Sequence[SeriesRow], duration: timedelta) -> Sequence[SeriesRow]:
+    """Return the rows of the series' last duration, from the one whose values held at its start."""
+    start_time = rows[-1][0] - duration.total_seconds() * TIME_SCALE if rows else 0
+    return rows[max(0, bisect_right(rows, start_time, key=itemgetter(0)) - 1) :]
 
 
 def downsample_rows(rows: Sequence[SeriesRow], max_count: int) -> Sequence[SeriesRow]:

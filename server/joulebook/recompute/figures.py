@@ -1,11 +1,11 @@
 """The figures that depend on tariffs, the home location or battery capacity."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload, undefer
+from sqlalchemy.orm import undefer
 
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
@@ -16,21 +16,17 @@ from joulebook.recompute.sessions import update_session_figures
 from joulebook.recompute.trips import update_trip_figures
 
 
-def update_derived_figures(changed_since: Mapping[UUID, datetime], until: datetime | None = None) -> None:
+def update_derived_figures(
+    cars: Iterable[Car], changed_since: Mapping[UUID, datetime], until: datetime | None = None
+) -> None:
     """Update each car's trips and sessions that start at or after its changed_since, and before until.
 
     A figure depends only on rows that start earlier, so the result is the same in any batching.
-    The caller holds the cars' locks and commits.
+    The caller loads the cars and their users under the cars' locks, and commits.
     """
     if not changed_since:
         return
-    cars = db.session.scalars(
-        select(Car)
-        .where(Car.id.in_(changed_since))
-        .options(joinedload(Car.user))
-        .execution_options(populate_existing=True)
-    )
-    scope = RecomputeScope({car.id: car for car in cars}, changed_since, until)
+    scope = RecomputeScope({car.id: car for car in cars if car.id in changed_since}, changed_since, until)
     sessions = db.session.scalars(
         select(ChargeSession)
         .where(scope.build_condition(ChargeSession))

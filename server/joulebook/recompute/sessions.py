@@ -5,11 +5,11 @@ from datetime import datetime
 from uuid import UUID
 
 from joulebook.accounts.models import User
-from joulebook.charges.curves import load_charge_samples
+from joulebook.charges.curves import load_last_charge_samples
 from joulebook.charges.models import ChargeSession, LocationType
 from joulebook.charges.pricing import store_session_cost
 from joulebook.logbook.capacity import convert_soc_to_energy
-from joulebook.logbook.finish_time import PowerReading, estimate_finish_time
+from joulebook.logbook.finish_time import POWER_WINDOW, PowerReading, estimate_finish_time
 from joulebook.logbook.geo import build_position, is_at_home
 from joulebook.recompute.estimates import CapacityHistory
 from joulebook.recompute.scope import RecomputeScope
@@ -45,7 +45,7 @@ def _estimate_session_finish(session: ChargeSession, capacity_kwh: float) -> dat
         return None
     readings = [
         PowerReading(sample.at, sample.power_kw)
-        for sample in load_charge_samples(session)
+        for sample in load_last_charge_samples(session, POWER_WINDOW)
         if sample.power_kw is not None
     ]
     return estimate_finish_time(

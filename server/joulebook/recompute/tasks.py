@@ -6,6 +6,7 @@ from uuid import UUID
 
 from celery import shared_task
 from sqlalchemy import delete, select, update
+from sqlalchemy.orm import joinedload
 
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
@@ -56,13 +57,13 @@ def _recompute_next_chunk(car_id: UUID) -> None:
     lock_logbooks([car_id])
     since = _take_requests(car_id)
     until = _find_chunk_end(car_id, since)
-    update_derived_figures({car_id: since}, until)
+    car = db.session.get_one(Car, car_id, options=[joinedload(Car.user)], populate_existing=True)
+    update_derived_figures([car], {car_id: since}, until)
     if until:
         request_car_recompute(car_id, until)
-    user_id = db.session.get_one(Car, car_id).user_id
     db.session.commit()
     if until is None:
-        emit_to_user(user_id, "logbook", {"carId": str(car_id), "changed": ["trips", "charges", "capacity"]})
+        emit_to_user(car.user_id, "logbook", {"carId": str(car_id), "changed": ["trips", "charges", "capacity"]})
 
 
 def _take_requests(car_id: UUID) -> datetime:

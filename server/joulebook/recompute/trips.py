@@ -4,8 +4,9 @@ from collections import defaultdict
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import func, select, true, update
+from sqlalchemy import func, select, true
 
+from joulebook.bulk import update_rows
 from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.logbook.trip_energy import PRICE_WINDOW, CurrencyTotal, calculate_trip_cost, calculate_trip_energy
@@ -40,8 +41,7 @@ def update_trip_figures(scope: RecomputeScope, capacities: Mapping[UUID, Capacit
         cost_amount, currency = (cost.amount, cost.currency) if cost else (None, None)
         if (energy_kwh, cost_amount, currency) != (trip.energy_kwh, trip.cost_amount, trip.currency):
             changes.append({"id": trip.id, "energy_kwh": energy_kwh, "cost_amount": cost_amount, "currency": currency})
-    if changes:
-        db.session.execute(update(Trip), changes)
+    update_rows(Trip, changes)
 
 
 def _load_recent_totals(scope: RecomputeScope) -> dict[UUID, list[CurrencyTotal]]:

@@ -25,18 +25,24 @@ def load_session_schedules(sessions: Sequence[ChargeSession], cars: Mapping[UUID
         )
         .execution_options(populate_existing=True)
     ).all()
-    schedules = {tariff.id: _build_schedule(tariff, users[tariff.user_id].timezone) for tariff in tariffs}
     current_tariff_ids: dict[tuple[UUID, str], UUID] = {
         (tariff.user_id, tariff.kind): tariff.id for tariff in tariffs if tariff.is_current
     }
 
-    session_schedules = {}
+    tariff_id_by_session = {}
     for session in sessions:
         current_tariff_id = current_tariff_ids.get((cars[session.car_id].user_id, session.location_type))
         tariff_id = session.locked_tariff_id or current_tariff_id
         if tariff_id and not session.is_unrecorded and session.override_currency is None:
-            session_schedules[session.id] = schedules[tariff_id]
-    return session_schedules
+            tariff_id_by_session[session.id] = tariff_id
+
+    used_tariff_ids = set(tariff_id_by_session.values())
+    schedules = {
+        tariff.id: _build_schedule(tariff, users[tariff.user_id].timezone)
+        for tariff in tariffs
+        if tariff.id in used_tariff_ids
+    }
+    return {session_id: schedules[tariff_id] for session_id, tariff_id in tariff_id_by_session.items()}
 
 
 def load_session_schedule(session: ChargeSession, car: Car) -> TariffSchedule | None:

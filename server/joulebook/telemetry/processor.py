@@ -4,6 +4,7 @@ import logging
 import traceback
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import or_, select, union, update
@@ -11,6 +12,7 @@ from sqlalchemy.orm import contains_eager
 
 from joulebook.accounts.models import User
 from joulebook.alerts.events import store_alert_events
+from joulebook.bulk import update_rows
 from joulebook.cars.models import Car
 from joulebook.database import db
 from joulebook.logbook.car_state import SLEEP_TIMEOUT_SECONDS
@@ -104,10 +106,10 @@ def _process_batch(claims: Sequence[Claim], timeout_delay: timedelta) -> None:
     alert_due_times = store_alert_events(runs, now)
     for run in runs:
         _update_car(run)
-        _update_logbook(run, alert_due_times[run.car.id], now, timeout_delay)
     db.session.flush()
+    update_rows(CarLogbook, [_build_logbook_row(run, alert_due_times[run.car.id], now, timeout_delay) for run in runs])
     changed_since = {car_id: min(at, sessions_since.get(car_id, at)) for car_id, at in trips_since.items()}
-    update_derived_figures(sessions_since | changed_since)
+    update_derived_figures([run.car for run in runs], sessions_since | changed_since)
     db.session.commit()
     emit_live_updates(runs, trips_since.keys(), sessions_since.keys(), now)
 
@@ -124,17 +126,22 @@ def _update_car(run: CarRun) -> None:
             request_recompute(car.user_id)
 
 
-def _update_logbook(run: CarRun, alert_due_at: UnixTime | None, now: datetime, timeout_delay: timedelta) -> None:
-    logbook, state = run.logbook, run.fold.state
-    logbook.encoded_state = encode_state(state)
-    logbook.town = find_town(state.signals.position)
-    logbook.processed_at, logbook.retry_at = now, None
-
+def _build_logbook_row(
+    run: CarRun, alert_due_at: UnixTime | None, now: datetime, timeout_delay: timedelta
+) -> dict[str, Any]:
+    state = run.fold.state
     # Falling asleep changes no state, but clients are told and a checkpoint is taken.
     sleep_at = (state.last_record_at or 0) + SLEEP_TIMEOUT_SECONDS
     due_times = [get_next_deadline(state), alert_due_at, sleep_at if sleep_at > run.horizon else None]
     due_at = min(filter(None, due_times), default=None)
-    logbook.due_at = None if due_at is None else max(_round_up(due_at), now + timeout_delay)
+    return {
+        "car_id": run.car.id,
+        "encoded_state": encode_state(state),
+        "town": find_town(state.signals.position),
+        "due_at": None if due_at is None else max(_round_up(due_at), now + timeout_delay),
+        "processed_at": now,
+        "retry_at": None,
+    }
 
 
 def _round_up(time: UnixTime) -> datetime:

@@ -7,7 +7,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, delete, select, true
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import QueryableAttribute
 
 from joulebook.charges.models import ChargeSession
@@ -51,16 +50,6 @@ def join_series(encoded_parts: Sequence[bytes | None], tail: SeriesTail) -> list
     """Return the stored rows before tail.first_index, followed by those of tail."""
     stored_rows = [row for part in encoded_parts for row in decompress_rows(part)] if tail.first_index else []
     return stored_rows[: tail.first_index] + tail.rows
-
-
-def upsert_rows(model: LogbookModel, rows: list[dict[str, Any]]) -> None:
-    """Write the columns that rows name, which must be the same in each."""
-    if rows:
-        statement = insert(model)
-        updated_columns = {name: statement.excluded[name] for name in rows[0].keys() - {"id", "car_id"}}
-        db.session.connection().execute(
-            statement.on_conflict_do_update(index_elements=["id"], set_=updated_columns), rows
-        )
 
 
 def delete_rows(model: LogbookModel, row_ids: Collection[UUID]) -> None:

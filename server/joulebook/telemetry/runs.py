@@ -1,16 +1,16 @@
 """Loads what the fold needs for a batch of cars, runs it, and stores the new states."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 import msgspec
-from sqlalchemy import BigInteger, any_, delete, insert, literal, select, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import delete, func, select, text
 
 from joulebook.accounts.models import User
+from joulebook.bulk import insert_rows, is_any_of
 from joulebook.cars.models import Car
 from joulebook.database import db
 from joulebook.logbook.fold import advance_time, apply_records
@@ -35,6 +35,11 @@ SELECT_RECORDS = text("""
 _records_decoder = msgspec.json.Decoder(list[Record])
 
 
+class TimeSpan(NamedTuple):
+    first_at: datetime
+    last_at: datetime
+
+
 @dataclass
 class CarRun:
     car: Car
@@ -53,8 +58,8 @@ class CarRun:
 
 def run_folds(claims: Sequence[tuple[CarLogbook, Car]], now: datetime) -> list[CarRun]:
     """Fold the pending records of the claimed cars. Cars beyond MAX_BATCH_RECORD_COUNT are left for the next batch."""
-    ranges_by_car = _take_pending_ranges([car.id for _, car in claims])
-    runs = [_prepare_run(car, logbook, ranges_by_car[car.id]) for logbook, car in claims if car.id in ranges_by_car]
+    span_by_car = _take_pending_ranges([car.id for _, car in claims])
+    runs = [_prepare_run(car, logbook, span_by_car[car.id]) for logbook, car in claims if car.id in span_by_car]
     records_by_car = _load_records(runs)
     for run in runs:
         apply_records(run.fold, records_by_car.get(run.car.id, ()))
@@ -67,37 +72,43 @@ def run_folds(claims: Sequence[tuple[CarLogbook, Car]], now: datetime) -> list[C
         for run in runs
         for at, encoded_state in run.fold.checkpoints.items()
     ]
-    if checkpoints:
-        db.session.execute(insert(Checkpoint), checkpoints)
+    insert_rows(Checkpoint, checkpoints)
     return runs
 
 
-def _take_pending_ranges(car_ids: list[UUID]) -> dict[UUID, list[tuple[datetime, datetime]]]:
-    """Dequeue the first and last record times of as many cars as fit into a batch."""
-    rows_by_car = defaultdict(list)
-    for row in db.session.execute(select(*PendingRange.__table__.columns).where(PendingRange.car_id.in_(car_ids))):
-        rows_by_car[row.car_id].append(row)
-    ranges_by_car, range_ids, record_count = {}, [], 0
+def _take_pending_ranges(car_ids: list[UUID]) -> dict[UUID, TimeSpan | None]:
+    """Dequeue as many cars as fit into a batch. Return the span of each one's new records, or None without any."""
+    has_records = PendingRange.record_count > 0
+    statement = select(
+        PendingRange.car_id,
+        func.array_agg(PendingRange.id).label("range_ids"),
+        func.min(PendingRange.first_at).filter(has_records).label("first_at"),
+        func.max(PendingRange.last_at).filter(has_records).label("last_at"),
+        func.sum(PendingRange.record_count).label("record_count"),
+    ).where(is_any_of(PendingRange.car_id, car_ids))
+    row_by_car = {row.car_id: row for row in db.session.execute(statement.group_by(PendingRange.car_id))}
+    span_by_car, range_ids, record_count = {}, [], 0
     for car_id in car_ids:
         if record_count >= MAX_BATCH_RECORD_COUNT:
             break
-        rows = rows_by_car[car_id]
-        ranges_by_car[car_id] = [(row.first_at, row.last_at) for row in rows if row.record_count]
-        range_ids += [row.id for row in rows]
-        record_count += sum(row.record_count for row in rows)
+        row = row_by_car.get(car_id)
+        span_by_car[car_id] = TimeSpan(row.first_at, row.last_at) if row and row.record_count else None
+        if row:
+            range_ids += row.range_ids
+            record_count += row.record_count
     if range_ids:
-        is_taken = PendingRange.id == any_(literal(range_ids, ARRAY(BigInteger)))
+        is_taken = is_any_of(PendingRange.id, range_ids)
         db.session.execute(delete(PendingRange).where(is_taken).execution_options(synchronize_session=False))
-    return ranges_by_car
+    return span_by_car
 
 
-def _prepare_run(car: Car, logbook: CarLogbook, ranges: list[tuple[datetime, datetime]]) -> CarRun:
+def _prepare_run(car: Car, logbook: CarLogbook, pending_span: TimeSpan | None) -> CarRun:
     encoded_state, is_refold, last_pending_at = logbook.encoded_state, False, None
     base_state = decode_state(encoded_state)
     stored_clock = base_state.clock
-    if ranges:
-        first_at = min(first_at for first_at, _ in ranges)
-        last_pending_at = max(max(last_at for _, last_at in ranges).timestamp(), base_state.last_record_at or 0)
+    if pending_span:
+        first_at, last_at = pending_span
+        last_pending_at = max(last_at.timestamp(), base_state.last_record_at or 0)
         is_refold = first_at.timestamp() <= stored_clock
         if is_refold:
             encoded_state = _rewind_to_checkpoint(logbook, first_at)

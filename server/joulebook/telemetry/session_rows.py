@@ -5,11 +5,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+from joulebook.bulk import upsert_rows
 from joulebook.charges.models import ChargeSession
 from joulebook.logbook.drafts import Place, SessionDraft
 from joulebook.logbook.matching import Span, match_spans
 from joulebook.logbook.series import compress_rows
-from joulebook.telemetry.rows import StoredRow, build_row_spans, delete_rows, join_series, lock_rows_since, upsert_rows
+from joulebook.telemetry.rows import StoredRow, build_row_spans, delete_rows, join_series, lock_rows_since
 from joulebook.telemetry.runs import CarRun
 from joulebook.telemetry.times import to_datetime, to_optional_datetime
 from joulebook.telemetry.towns import find_place_label

@@ -5,8 +5,9 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, select
 
+from joulebook.bulk import insert_rows, is_any_of, update_rows
 from joulebook.database import db
 from joulebook.logbook.drafts import SeriesTail
 from joulebook.logbook.series import compress_rows, downsample_rows
@@ -35,8 +36,7 @@ def store_routes(updates: Sequence[RouteUpdate]) -> None:
             chunks.append(
                 {"trip_id": trip_id, "first_index": tail.first_index, "encoded_points": compress_rows(tail.rows)}
             )
-    if chunks:
-        db.session.execute(insert(TripPointChunk), chunks)
+    insert_rows(TripPointChunk, chunks)
     if compactions:
         _compact_routes(compactions)
 
@@ -52,12 +52,13 @@ def _compact_routes(updates: list[RouteUpdate]) -> None:
     trip_ids = [route_update.trip_id for route_update in updates]
     parts_by_trip: defaultdict[UUID, list[bytes | None]] = defaultdict(list)
     for trip_id, encoded_points in db.session.execute(
-        select(Trip.id, Trip.encoded_points).where(Trip.id.in_(trip_ids))
+        select(Trip.id, Trip.encoded_points).where(is_any_of(Trip.id, trip_ids))
     ):
         parts_by_trip[trip_id].append(encoded_points)
     chunks = db.session.execute(
         delete(TripPointChunk)
-        .where(TripPointChunk.trip_id.in_(trip_ids))
+        .where(is_any_of(TripPointChunk.trip_id, trip_ids))
+        .execution_options(synchronize_session=False)
         .returning(TripPointChunk.first_index, TripPointChunk.trip_id, TripPointChunk.encoded_points)
     )
     for _, trip_id, encoded_chunk in sorted(chunks):
@@ -68,4 +69,4 @@ def _compact_routes(updates: list[RouteUpdate]) -> None:
         points = join_series(parts_by_trip[trip_id], tail)
         outline = downsample_rows(points, MAX_OUTLINE_POINT_COUNT)
         rows.append({"id": trip_id, "encoded_points": compress_rows(points), "encoded_outline": compress_rows(outline)})
-    db.session.execute(update(Trip), rows)
+    update_rows(Trip, rows)

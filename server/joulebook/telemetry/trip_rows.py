@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
+from joulebook.bulk import upsert_rows
 from joulebook.logbook.drafts import Place, TripDraft
 from joulebook.logbook.matching import Match, Span, match_spans
 from joulebook.telemetry.rows import (
@@ -13,7 +14,6 @@ from joulebook.telemetry.rows import (
     delete_rows,
     lock_rows_since,
     round_optional,
-    upsert_rows,
 )
 from joulebook.telemetry.runs import CarRun
 from joulebook.telemetry.times import to_datetime, to_optional_datetime

@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import Computed, ForeignKey, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,7 +11,10 @@ from joulebook.database import Base, CarForeignKey, UuidPrimaryKey
 
 class Trip(Base):
     __tablename__ = "trips"
-    __table_args__ = (Index(None, "car_id", "start_at", "id"),)
+    # The included columns let a filter or a count over years of trips read only the index, not the wide rows.
+    __table_args__ = (
+        Index(None, "car_id", "start_at", "id", postgresql_include=["distance_km", "tags", "is_deleted", "has_route"]),
+    )
 
     id: Mapped[UuidPrimaryKey]
     car_id: Mapped[CarForeignKey]
@@ -38,6 +41,7 @@ class Trip(Base):
     end_located_at_home: Mapped[bool | None]
     encoded_outline: Mapped[bytes | None]
     encoded_points: Mapped[bytes | None] = mapped_column(deferred=True)
+    has_route: Mapped[bool] = mapped_column(Computed("encoded_outline IS NOT NULL", persisted=True))
 
     # Derived from capacity estimates and session costs.
     energy_kwh: Mapped[float | None]

@@ -3,13 +3,17 @@
 from sqlalchemy import delete, literal, select
 
 from joulebook.database import db
-from joulebook.logbook.series import TripPoint, decompress_rows, parse_points
+from joulebook.logbook.series import SeriesRow, TripPoint, decompress_rows, parse_points
 from joulebook.trips.models import Trip, TripPointChunk
 
 
 def load_trip_points(trip: Trip) -> list[TripPoint]:
+    return parse_points(load_point_rows(trip))
+
+
+def load_point_rows(trip: Trip) -> list[SeriesRow]:
     if trip.end_at is not None:
-        return parse_points(decompress_rows(trip.encoded_points))
+        return decompress_rows(trip.encoded_points)
     # One statement, because the processor moves points from the chunks into the trip's row.
     chunks = db.session.execute(
         select(Trip.encoded_points, literal(-1))
@@ -18,9 +22,7 @@ def load_trip_points(trip: Trip) -> list[TripPoint]:
             select(TripPointChunk.encoded_points, TripPointChunk.first_index).where(TripPointChunk.trip_id == trip.id)
         )
     )
-    return parse_points(
-        [row for data, _ in sorted(chunks, key=lambda chunk: chunk[1]) for row in decompress_rows(data)]
-    )
+    return [row for data, _ in sorted(chunks, key=lambda chunk: chunk[1]) for row in decompress_rows(data)]
 
 
 def load_trip_outline(trip: Trip) -> list[TripPoint]:

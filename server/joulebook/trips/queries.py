@@ -42,17 +42,22 @@ def get_user_trip(user: User, trip_id: UUID) -> Trip:
 
 def count_trips(user: User, trip_filter: TripFilter) -> TripCount:
     trip_count, route_count = db.session.execute(
-        select(func.count(), func.count(Trip.encoded_outline)).where(*build_trip_conditions(user, trip_filter))
+        select(func.count(), func.count().filter(Trip.has_route)).where(*build_trip_conditions(user, trip_filter))
     ).one()
     return TripCount(trip_count=trip_count, route_count=route_count)
 
 
 def list_tags(user: User, car_id: UUID) -> Sequence[str]:
-    tag = func.unnest(Trip.tags).label("tag")
+    # Grouping by the whole array first leaves few rows to unnest.
+    tag_sets = (
+        select(func.unnest(Trip.tags).label("tag"), func.count().label("trip_count"))
+        .where(Trip.car_id == get_user_car(user, car_id).id, ~Trip.is_deleted, Trip.tags != [])
+        .group_by(Trip.tags)
+        .subquery()
+    )
     return db.session.scalars(
-        select(tag)
-        .where(Trip.car_id == get_user_car(user, car_id).id, ~Trip.is_deleted)
-        .group_by(tag)
-        .order_by(func.count().desc(), tag)
+        select(tag_sets.c.tag)
+        .group_by(tag_sets.c.tag)
+        .order_by(func.sum(tag_sets.c.trip_count).desc(), tag_sets.c.tag)
         .limit(MAX_LISTED_TAG_COUNT)
     ).all()

@@ -1,16 +1,12 @@
 """Converts trip rows to API responses."""
 
-import math
-from collections.abc import Sequence
-from itertools import pairwise
-
 from joulebook.accounts.locations import resolve_location_label
 from joulebook.accounts.models import User
 from joulebook.logbook.geo import build_position
-from joulebook.logbook.series import TripPoint
+from joulebook.logbook.series import TripPoint, downsample_rows, find_gaps, parse_points
 from joulebook.logbook.trip_energy import calculate_wh_per_km
 from joulebook.trips.models import Trip
-from joulebook.trips.points import load_trip_outline, load_trip_points
+from joulebook.trips.points import load_point_rows, load_trip_outline
 from joulebook.trips.schemas import RoutePoint, TripDetail, TripFigures, TripGap, TripSummary
 
 MAX_DETAIL_POINT_COUNT = 800
@@ -33,11 +29,12 @@ def build_trip_summary(user: User, trip: Trip) -> TripSummary:
 
 
 def build_trip_detail(user: User, trip: Trip) -> TripDetail:
-    points = load_trip_points(trip)
+    rows = load_point_rows(trip)
+    points = parse_points(downsample_rows(rows, MAX_DETAIL_POINT_COUNT))
     return TripDetail(
         **dict(build_trip_figures(user, trip)),
-        points=[build_route_point(trip, point) for point in downsample_points(points)],
-        gaps=[TripGap(start_at=start.at, end_at=end.at) for start, end in pairwise(points) if end.is_after_gap],
+        points=[build_route_point(trip, point) for point in points],
+        gaps=[TripGap(start_at=start_at, end_at=end_at) for start_at, end_at in find_gaps(rows)],
     )
 
 
@@ -59,13 +56,3 @@ def calculate_energy_at_soc(trip: Trip, soc_pct: float | None) -> float | None:
         return None
     used_soc_pct = trip.start_soc - trip.end_soc
     return round(trip.energy_kwh * (trip.start_soc - soc_pct) / used_soc_pct, 3) if used_soc_pct else 0.0
-
-
-def downsample_points(points: Sequence[TripPoint]) -> list[TripPoint]:
-    """Keep about MAX_DETAIL_POINT_COUNT evenly spaced points, plus the last one and both ends of each gap."""
-    stride = math.ceil(len(points) / MAX_DETAIL_POINT_COUNT)
-    return [
-        point
-        for index, point in enumerate(points)
-        if index % stride == 0 or index == len(points) - 1 or point.is_after_gap or points[index + 1].is_after_gap
-    ]

@@ -1,9 +1,11 @@
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import load_only
 
 from joulebook.accounts.models import User
 from joulebook.api.pagination import fetch_page
+from joulebook.bulk import is_any_of
 from joulebook.database import db
 from joulebook.trips.models import Trip
 from joulebook.trips.months import compute_trip_months
@@ -15,10 +17,14 @@ from joulebook.trips.schemas import TripDetail, TripPage, TripPageQuery, TripUpd
 
 def fetch_trip_page(user: User, query: TripPageQuery) -> TripPage:
     conditions = build_trip_conditions(user, query)
-    page = fetch_page(select(Trip).where(*conditions), query, Trip.start_at, Trip.id)
+    # The keys come from the index alone, however many trips a filter skips.
+    keys = select(Trip).options(load_only(Trip.start_at)).where(*conditions)
+    page = fetch_page(keys, query, Trip.start_at, Trip.id)
+    is_on_page = is_any_of(Trip.id, [trip.id for trip in page.rows])
+    trips = db.session.scalars(select(Trip).where(is_on_page).order_by(Trip.start_at.desc(), Trip.id.desc())).all()
     return TripPage(
-        items=[build_trip_summary(user, trip) for trip in page.rows],
-        months=compute_trip_months(user, conditions, page.rows),
+        items=[build_trip_summary(user, trip) for trip in trips],
+        months=compute_trip_months(user, conditions, trips),
         next_cursor=page.next_cursor,
     )
 

@@ -335,6 +335,17 @@ def upgrade() -> None:
     op.create_index(op.f("ix_recompute_requests_car_id"), "recompute_requests", ["car_id"], unique=False)
     op.create_index(op.f("ix_recompute_requests_due_at"), "recompute_requests", ["due_at"], unique=False)
     op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["auth_sessions.id"], name=op.f("fk_socket_connections_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False)
+    op.create_table(
         "telemetry_pending_ranges",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("car_id", sa.Uuid(), nullable=False),
@@ -379,6 +390,9 @@ def upgrade() -> None:
         sa.Column("end_located_at_home", sa.Boolean(), nullable=True),
         sa.Column("encoded_outline", sa.LargeBinary(), nullable=True),
         sa.Column("encoded_points", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "has_route", sa.Boolean(), sa.Computed("encoded_outline IS NOT NULL", persisted=True), nullable=False
+        ),
         sa.Column("energy_kwh", sa.Double(), nullable=True),
         sa.Column("cost_amount", sa.Numeric(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=True),
@@ -388,7 +402,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["car_id"], ["cars.id"], name=op.f("fk_trips_car_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
-    op.create_index(op.f("ix_trips_car_id_start_at_id"), "trips", ["car_id", "start_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_trips_car_id_start_at_id"),
+        "trips",
+        ["car_id", "start_at", "id"],
+        unique=False,
+        postgresql_include=["distance_km", "tags", "is_deleted", "has_route"],
+    )
     op.create_table(
         "capacity_estimates",
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -424,11 +444,17 @@ def downgrade() -> None:
     op.drop_table("trip_point_chunks")
     op.drop_index(op.f("ix_capacity_estimates_car_id_at"), table_name="capacity_estimates")
     op.drop_table("capacity_estimates")
-    op.drop_index(op.f("ix_trips_car_id_start_at_id"), table_name="trips")
+    op.drop_index(
+        op.f("ix_trips_car_id_start_at_id"),
+        table_name="trips",
+        postgresql_include=["distance_km", "tags", "is_deleted", "has_route"],
+    )
     op.drop_table("trips")
     op.drop_table("telemetry_records")
     op.drop_index(op.f("ix_telemetry_pending_ranges_car_id"), table_name="telemetry_pending_ranges")
     op.drop_table("telemetry_pending_ranges")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
     op.drop_index(op.f("ix_recompute_requests_due_at"), table_name="recompute_requests")
     op.drop_index(op.f("ix_recompute_requests_car_id"), table_name="recompute_requests")
     op.drop_table("recompute_requests")

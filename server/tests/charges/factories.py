@@ -39,7 +39,7 @@ def run_recompute_task():
 
 
 def derive_figures(car, since):
-    update_derived_figures({car.id: since})
+    update_derived_figures([car], {car.id: since})
     db.session.commit()
     db.session.expire_all()
 

@@ -45,14 +45,14 @@ def read_figures(car):
     return [sorted(db.session.execute(statement.filter_by(car_id=car.id))) for statement in statements]
 
 
-def count_statements(changed_since):
+def count_statements(cars):
     statements = []
 
     def record_statement(*args):
         statements.append(args)
 
     event.listen(db.engine, "before_cursor_execute", record_statement)
-    update_derived_figures(changed_since)
+    update_derived_figures(cars, {car.id: EVENING_START for car in cars})
     event.remove(db.engine, "before_cursor_execute", record_statement)
     return len(statements)
 
@@ -128,8 +128,8 @@ def test_statement_count_does_not_grow_with_car_count(user):
     for car in cars:
         create_trip(car, EVENING_START, start_soc=60, end_soc=50)
 
-    one_car_count = count_statements({cars[0].id: EVENING_START})
-    five_car_count = count_statements({car.id: EVENING_START for car in cars[1:]})
+    one_car_count = count_statements(cars[:1])
+    five_car_count = count_statements(cars[1:])
 
     assert five_car_count == one_car_count
 
