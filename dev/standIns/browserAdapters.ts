@@ -3,6 +3,7 @@ import './browserTextInputState';
 
 import { nativeLocation } from '@/platform/nativeLocation';
 import { nativeSpeech } from '@/platform/nativeSpeech';
+import { nativeViewCapture } from '@/platform/nativeViewCapture';
 import { type Adapters, systemClock } from '@/services';
 
 import { browserFiles } from './browserFiles';
@@ -27,6 +28,7 @@ export const browserAdapters: Adapters = {
   network: browserNetwork,
   push: browserPush,
   secureStorage: browserSecureStorage,
+  viewCapture: nativeViewCapture,
   webBrowser: iframeWebBrowser,
   speech: nativeSpeech,
 };

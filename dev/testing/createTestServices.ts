@@ -12,6 +12,7 @@ import { FakeLiveConnection } from '../standIns/FakeLiveConnection';
 import { FakeLocation } from '../standIns/FakeLocation';
 import { FakeNetwork } from '../standIns/FakeNetwork';
 import { FakePush } from '../standIns/FakePush';
+import { FakeViewCapture } from '../standIns/FakeViewCapture';
 import { FakeWebBrowser } from '../standIns/FakeWebBrowser';
 import { FakeSpeech } from '../standIns/FakeSpeech';
 import { createMemorySecureStorage } from '../standIns/memorySecureStorage';
@@ -46,6 +47,7 @@ function createTestAdapters(api: MemoryApi): Adapters {
     network: new FakeNetwork(),
     push: new FakePush(),
     secureStorage: createMemorySecureStorage(),
+    viewCapture: new FakeViewCapture(),
     webBrowser: new FakeWebBrowser(),
     speech: new FakeSpeech(),
   };

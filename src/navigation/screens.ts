@@ -6,6 +6,7 @@ import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { ExportScreen } from '@/screens/account/ExportScreen';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { RecentAlertsScreen } from '@/screens/alerts/RecentAlertsScreen';
+import { BatteryScreen } from '@/screens/battery/BatteryScreen';
 import { ChargeDetailScreen } from '@/screens/charging/ChargeDetailScreen';
 import { ConsentScreen } from '@/screens/consent/ConsentScreen';
 import { HomePickerScreen } from '@/screens/home/HomePickerScreen';
@@ -14,6 +15,7 @@ import { LinkCarScreen } from '@/screens/link/LinkCarScreen';
 import { VoiceShortcutsScreen } from '@/screens/checks/VoiceShortcutsScreen';
 import { SubscriptionScreen } from '@/screens/paywall/SubscriptionScreen';
 import { TimeZoneScreen } from '@/screens/settings/TimeZoneScreen';
+import { RecapScreen } from '@/screens/recap/RecapScreen';
 import { TariffsScreen } from '@/screens/tariffs/TariffsScreen';
 import { TripDetailScreen } from '@/screens/trips/TripDetailScreen';
 
@@ -32,6 +34,8 @@ export const detailScreens: { [Name in keyof DetailParamList]: DetailScreen<Name
   Account: { component: AccountScreen, isAvailableDuringGate: true },
   Alerts: { component: AlertsScreen, path: 'settings/alerts' },
   RecentAlerts: { component: RecentAlertsScreen, path: 'alerts' },
+  Battery: { component: BatteryScreen, path: 'battery' },
+  Recap: { component: RecapScreen },
   CarSettings: { component: CarSettingsScreen, path: 'cars/:carId' },
   ChargeDetail: { component: ChargeDetailScreen, path: 'charges/:chargeId' },
   Consent: { component: ConsentScreen, path: 'settings/consent', isAvailableDuringGate: true },

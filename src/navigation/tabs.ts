@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components';
 import { ChargingScreen } from '@/screens/charging/ChargingScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { TripsScreen } from '@/screens/trips/TripsScreen';
 import { CarScreen } from '@/screens/car/CarScreen';
 
@@ -23,7 +24,7 @@ export const tabs: Record<keyof TabParamList, Tab> = {
 
   Charging: { component: ChargingScreen, path: 'charges', icon: 'flash-outline', activeIcon: 'flash' },
 
-  Insights: { component: PendingTab, path: 'insights', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
+  Insights: { component: InsightsScreen, path: 'insights', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
 
   Settings: { component: SettingsScreen, path: 'settings', icon: 'settings-outline', activeIcon: 'settings' },
 };

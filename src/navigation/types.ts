@@ -26,6 +26,9 @@ export type DetailParamList = {
   Account: undefined;
   Alerts: undefined;
   RecentAlerts: undefined;
+  Battery: undefined;
+  /** `month` is a finished month, as YYYY-MM. */
+  Recap: { month: string };
   CarSettings: { carId: string };
   /** The live view while the session is active, and its detail afterwards. */
   ChargeDetail: { chargeId: string };

@@ -10,6 +10,7 @@ import type { DeviceLocation } from '@/platform/location';
 import type { MapService } from '@/platform/map';
 import type { Network } from '@/platform/network';
 import type { SecureStorage } from '@/platform/secureStorage';
+import type { ViewCapture } from '@/platform/viewCapture';
 import type { WebBrowser } from '@/platform/webView';
 import type { Speech } from '@/platform/speech';
 import type { Push } from '@/push/Push';
@@ -30,6 +31,7 @@ export interface Adapters {
   network: Network;
   push: Push;
   secureStorage: SecureStorage;
+  viewCapture: ViewCapture;
   webBrowser: WebBrowser;
   speech: Speech;
 }

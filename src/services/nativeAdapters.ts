@@ -6,6 +6,7 @@ import { nativeLocation } from '@/platform/nativeLocation';
 import { nativeMap } from '@/platform/nativeMap';
 import { nativeNetwork } from '@/platform/nativeNetwork';
 import { nativeSecureStorage } from '@/platform/nativeSecureStorage';
+import { nativeViewCapture } from '@/platform/nativeViewCapture';
 import { nativeWebBrowser } from '@/platform/nativeWebView';
 import { nativeSpeech } from '@/platform/nativeSpeech';
 import { nativePush } from '@/push/nativePush';
@@ -26,6 +27,7 @@ export const nativeAdapters: Adapters = {
   network: nativeNetwork,
   push: nativePush,
   secureStorage: nativeSecureStorage,
+  viewCapture: nativeViewCapture,
   webBrowser: nativeWebBrowser,
   speech: nativeSpeech,
 };

@@ -1,6 +1,7 @@
 export { default as account } from './account.json';
 export { default as alerts } from './alerts.json';
 export { default as app } from './app.json';
+export { default as battery } from './battery.json';
 export { default as car } from './car.json';
 export { default as charging } from './charging.json';
 export { default as charts } from './charts.json';
@@ -8,8 +9,10 @@ export { default as checks } from './checks.json';
 export { default as common } from './common.json';
 export { default as consent } from './consent.json';
 export { default as home } from './home.json';
+export { default as insights } from './insights.json';
 export { default as link } from './link.json';
 export { default as paywall } from './paywall.json';
+export { default as recap } from './recap.json';
 export { default as settings } from './settings.json';
 export { default as signIn } from './signIn.json';
 export { default as tariffs } from './tariffs.json';
