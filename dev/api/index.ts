@@ -1,8 +1,10 @@
 import { addAccountRoutes } from './fixtures/account';
 import { addAlertRoutes } from './fixtures/alerts';
 import { addAuthRoutes } from './fixtures/auth';
+import { addBatteryRoutes } from './fixtures/battery';
 import { addCarRoutes } from './fixtures/cars';
 import { addChargeRoutes } from './fixtures/charges';
+import { addInsightsRoutes } from './fixtures/insights';
 import { addSubscriptionRoutes } from './fixtures/subscription';
 import { addSnapshotRoutes } from './fixtures/snapshots';
 import { addTariffRoutes } from './fixtures/tariffs';
@@ -19,8 +21,10 @@ export function createMemoryApi(): MemoryApi {
   addAccountRoutes(api);
   addAlertRoutes(api);
   addAuthRoutes(api);
+  addBatteryRoutes(api);
   addCarRoutes(api);
   addChargeRoutes(api);
+  addInsightsRoutes(api);
   addSubscriptionRoutes(api);
   addSnapshotRoutes(api);
   addTariffRoutes(api);
