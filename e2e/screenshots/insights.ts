@@ -9,7 +9,9 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 test('insights, battery and recap after 18 months', async ({ page, app, server, capture }) => {
   test.slow();
-  await app.open(await server.createUser({ cars: [{ historyDays: 545 }] }), '/insights');
+  const user = await server.createUser({ cars: [{ historyDays: 545 }] });
+  await server.sendApiRequest(user, 'PATCH', '/account', { energyZone: 'DE' });
+  await app.open(user, '/insights');
   await expect(page.getByText('Home grid')).toBeVisible();
   await capture('insights');
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { radius, spacing, useTheme } from '@/theme';
 import { triggerHaptic } from '@/utils/haptics';
@@ -16,6 +16,7 @@ interface ChipProps {
   trailingIcon?: IconName;
   disabled?: boolean;
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -26,6 +27,7 @@ export function Chip({
   trailingIcon,
   disabled,
   accessibilityLabel = label,
+  style,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const color = selected ? 'onPrimary' : 'textPrimary';
@@ -44,6 +46,7 @@ export function Chip({
         selected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.border },
+        style,
       ]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}

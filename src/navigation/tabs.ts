@@ -7,7 +7,6 @@ import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { TripsScreen } from '@/screens/trips/TripsScreen';
 import { CarScreen } from '@/screens/car/CarScreen';
 
-import { PendingTab } from './PendingTab';
 import type { TabParamList } from './types';
 
 interface Tab {
@@ -19,13 +18,9 @@ interface Tab {
 
 export const tabs: Record<keyof TabParamList, Tab> = {
   Car: { component: CarScreen, path: 'car', icon: 'car-sport-outline', activeIcon: 'car-sport' },
-
   Trips: { component: TripsScreen, path: 'trips', icon: 'map-outline', activeIcon: 'map' },
-
   Charging: { component: ChargingScreen, path: 'charges', icon: 'flash-outline', activeIcon: 'flash' },
-
   Insights: { component: InsightsScreen, path: 'insights', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
-
   Settings: { component: SettingsScreen, path: 'settings', icon: 'settings-outline', activeIcon: 'settings' },
 };
 

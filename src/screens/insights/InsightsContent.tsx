@@ -63,6 +63,7 @@ export function InsightsContent({ carId, report, firstMonth }: InsightsContentPr
 
 function MetricChips({ metric, onChange }: { metric: Metric; onChange: (metric: Metric) => void }): ReactElement {
   const { t } = useTranslation('insights');
+  const isTablet = useIsTablet();
   const padding = useScreenPadding();
   return (
     <ScrollView
@@ -77,6 +78,7 @@ function MetricChips({ metric, onChange }: { metric: Metric; onChange: (metric: 
           label={t(`metrics.${option}`)}
           selected={option === metric}
           onPress={() => onChange(option)}
+          style={!isTablet && styles.phoneChip}
         />
       ))}
     </ScrollView>
@@ -94,5 +96,7 @@ function MetricConsentNotice({ metric }: { metric: Metric }): ReactElement | nul
 const styles = StyleSheet.create({
   chipScroller: { flexGrow: 0, marginVertical: -spacing.xs },
   // The vertical padding keeps the chips' hit slop inside the scroll view.
-  chips: { gap: spacing.xs, paddingVertical: spacing.xs },
+  chips: { flexGrow: 1, gap: spacing.xs, paddingVertical: spacing.xs },
+  // Narrower than the default, so that all five fit a 390-point screen.
+  phoneChip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -27,7 +27,7 @@ export function TrendSummary({ series, point, comparisonKind }: TrendSummaryProp
   const incompleteMonth = [point, comparison].find((value) => value.hasPendingCosts)?.month;
 
   function describeComparison(): string {
-    if (point.value === null) return t('month.noData');
+    if (point.value === null) return t(point.hasPendingCosts ? 'month.noCosts' : 'month.noData');
     const month = formatters.formatMonth(comparison.month, comparisonKind === 'previousYear' ? 'full' : 'long');
     const period = point.throughDay === null ? month : t('comparison.sameDays', { month });
     if (comparison.value === null) return t('comparison.missing', { period });

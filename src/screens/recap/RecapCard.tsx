@@ -17,6 +17,7 @@ import { RecapCharging } from './RecapCharging';
 const GLOW = { x: 0.5, y: 0.38, radiusX: 0.7, radiusY: 0.2 };
 /** The illustrations have margins of their own, so they may be wider than the card's content. */
 const ILLUSTRATION_SCALE = 1.1;
+const MIN_REGULAR_WIDTH = 280;
 const MIN_VISIBLE_CHANGE_PCT = 0.05;
 
 /** The shared image. */
@@ -44,12 +45,14 @@ export function RecapCard({ car, recap }: { car: Car; recap: MonthlyRecap }): Re
         <Text role="heading" variant="overline" color="textSecondary">
           {formatMonth(recap.month)}
         </Text>
-        <Text variant="label" numberOfLines={1} style={styles.carName}>
+        <Text variant="label" numberOfLines={1} style={styles.trailingText}>
           {car.name}
         </Text>
       </View>
       <View style={styles.distance}>
-        <Value variant="displayLarge" quantity={formatDistance(distanceKm, getTotalFractionDigits(distanceKm))} />
+        {distanceKm !== null && (
+          <Value variant="displayLarge" quantity={formatDistance(distanceKm, getTotalFractionDigits(distanceKm))} />
+        )}
         <Text color="textSecondary">{describeTrips()}</Text>
       </View>
       <View onLayout={onLayout} style={styles.illustration}>
@@ -59,14 +62,14 @@ export function RecapCard({ car, recap }: { car: Car; recap: MonthlyRecap }): Re
         <DailyDistanceBars days={recap.distanceByDay} longestDayKm={recap.longestDayKm} />
       )}
       <Divider bold />
-      <RecapCharging recap={recap} />
+      <RecapCharging recap={recap} isCompact={width < MIN_REGULAR_WIDTH} />
       <View style={[styles.row, styles.footer]}>
         <View style={styles.row}>
           <AppLogo size={28} />
           <Text variant="titleMedium">{t('common:appName')}</Text>
         </View>
         {healthPct !== null && (
-          <Text variant="bodySmall" color="textSecondary" align="right" style={styles.carName}>
+          <Text variant="bodySmall" color="textSecondary" align="right" style={styles.trailingText}>
             {t('health', { percent: formatPercent(healthPct, 1).text })}
           </Text>
         )}
@@ -78,7 +81,7 @@ export function RecapCard({ car, recap }: { car: Car; recap: MonthlyRecap }): Re
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.xxl, borderRadius: 0 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  carName: { flexShrink: 1 },
+  trailingText: { flexShrink: 1 },
   distance: { gap: spacing.xs },
   illustration: {
     alignItems: 'center',

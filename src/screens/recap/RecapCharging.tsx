@@ -11,17 +11,22 @@ import { MISSING_QUANTITY } from '@/utils/formatters';
 import { EnergyBar } from '../insights/energy/EnergyBar';
 import { getTotalFractionDigits } from '../insights/metrics';
 
-export function RecapCharging({ recap }: { recap: MonthlyRecap }): ReactElement {
+export function RecapCharging({ recap, isCompact }: { recap: MonthlyRecap; isCompact: boolean }): ReactElement {
   const { t } = useTranslation('recap');
   const { formatEfficiency, formatEnergy, formatMoney } = useFormatters();
   const { energy, costs, pendingCostCount } = recap;
+  const variant = isCompact ? 'titleMedium' : 'titleLarge';
   const costText = costs.map(({ amount, currency }) => formatMoney(amount, currency).text).join('\n');
   return (
     <>
       <View style={styles.stats}>
-        <Stat label={t('charged')} quantity={formatEnergy(energy.totalKwh, getTotalFractionDigits(energy.totalKwh))} />
-        <Stat label={t('cost')} quantity={costText || MISSING_QUANTITY} />
-        <Stat label={t('efficiency')} quantity={formatEfficiency(recap.whPerKm)} />
+        <Stat
+          variant={variant}
+          label={t('charged')}
+          quantity={formatEnergy(energy.totalKwh, getTotalFractionDigits(energy.totalKwh))}
+        />
+        <Stat variant={variant} label={t('cost')} quantity={costText || MISSING_QUANTITY} />
+        <Stat variant={variant} label={t('efficiency')} quantity={formatEfficiency(recap.whPerKm)} />
       </View>
       {pendingCostCount > 0 && (
         <Text variant="caption" color="warningText">
