@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 from joulebook.bulk import upsert_rows
 from joulebook.logbook.drafts import Place, TripDraft
 from joulebook.logbook.matching import Match, Span, match_spans
+from joulebook.telemetry.deleted_trips import close_deleted_parts, erase_deleted_parts, find_deleted_parts
 from joulebook.telemetry.rows import (
     StoredRow,
     build_row_spans,
@@ -31,17 +32,23 @@ def store_trips(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
     if not runs:
         return {}
     since_by_car = {run.car.id: _get_scope_start(run) for run in runs}
-    stored_rows_by_car = lock_rows_since(Trip, since_by_car, Trip.tags, Trip.note, Trip.is_deleted)
+    stored_rows_by_car = lock_rows_since(Trip, since_by_car, Trip.tags, Trip.note, Trip.is_deleted, Trip.is_unrecorded)
 
     rows, route_updates = [], []
+    deleted_part_ids: set[UUID] = set()
     for run in runs:
         stored_rows = stored_rows_by_car[run.car.id]
         trips = [trip for trip in run.fold.trips if to_datetime(trip.start_at) >= since_by_car[run.car.id]]
         spans = [Span(trip.start_at, trip.end_at or run.fold.state.clock) for trip in trips]
-        matches = match_spans(spans, build_row_spans(stored_rows, run.stored_clock))
+        undeleted_indexes = [index for index, row in enumerate(stored_rows) if not row.is_deleted]
+        matches = match_spans(spans, build_row_spans(stored_rows, run.stored_clock), undeleted_indexes)
         kept_indexes = {match.kept_index for match in matches}
         for trip, match in zip(trips, matches, strict=True):
             row = _build_edited_columns(match, stored_rows, kept_indexes)
+            if deleted_parts := find_deleted_parts(match, stored_rows, kept_indexes):
+                trip = erase_deleted_parts(trip, deleted_parts)
+                close_deleted_parts(trip, deleted_parts)
+                deleted_part_ids.update(part.id for part in deleted_parts)
             has_route = run.car.user.has_location_consent and not row["is_deleted"]
             rows.append({"car_id": run.car.id, **row, **_build_measured_columns(trip, has_route)})
             if has_route:
@@ -49,7 +56,7 @@ def store_trips(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
                 route_updates.append(RouteUpdate(row["id"], trip.points, is_appendable))
 
     stored_ids = {row.id for stored_rows in stored_rows_by_car.values() for row in stored_rows}
-    delete_rows(Trip, stored_ids - {row["id"] for row in rows})
+    delete_rows(Trip, stored_ids - deleted_part_ids - {row["id"] for row in rows})
     upsert_rows(Trip, rows)
     store_routes(route_updates)
     return since_by_car

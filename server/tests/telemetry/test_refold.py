@@ -111,14 +111,22 @@ def test_recorded_trip_replaces_unrecorded_one_under_its_id(car, simulator):
     assert [(trip.id, trip.is_unrecorded) for trip in load_trips(car)] == [(unrecorded_id, False)]
 
 
-def test_merged_trips_keep_tags_and_notes_of_both(car, simulator):
+def deliver_trip_in_two_parts(simulator, *, is_finished=True):
+    """Return the undelivered records of the short move that joins the two parts."""
     first_stop_at = simulator.drive(km=3).park(minutes=3).now
     second_stop_at = simulator.drive(km=0.1).park(minutes=3).now
-    simulator.drive(km=2).park(minutes=6)
+    simulator.drive(km=2)
+    if is_finished:
+        simulator.park(minutes=6)
     records, late_records = split_records(
-        simulator.records, first_stop_at - timedelta(seconds=1), second_stop_at - timedelta(seconds=1)
+        simulator.take_records(), first_stop_at - timedelta(seconds=1), second_stop_at - timedelta(seconds=1)
     )
     deliver_records(records, simulator.now)
+    return late_records
+
+
+def test_merged_trips_keep_tags_and_notes_of_both(car, simulator):
+    late_records = deliver_trip_in_two_parts(simulator)
     for trip, name in zip(load_trips(car), ["first", "second"], strict=True):
         trip.tags, trip.note = [name], name
     db.session.commit()
@@ -139,6 +147,34 @@ def test_deleted_trip_stays_deleted_and_gets_no_route_back(client, car, simulato
 
     assert load_trips(car) == []
     assert (trip.start_lat, load_trip_points(trip)) == (None, [])
+
+
+@pytest.mark.parametrize("deleted_index", [0, 1])
+def test_merge_with_deleted_trip_keeps_other_trip_and_restores_no_coordinate(client, car, simulator, deleted_index):
+    late_records = deliver_trip_in_two_parts(simulator)
+    trips = list(load_trips(car))
+    deleted_trip = trips.pop(deleted_index)
+    kept_id, deleted_times = trips[0].id, {point.at for point in load_trip_points(deleted_trip)}
+    client.delete(f"/trips/{deleted_trip.id}")
+
+    for records in (late_records[:-1], late_records[-1:]):
+        deliver_records(records, simulator.now)
+
+    [trip] = load_trips(car)
+    assert (trip.id, trip.has_gaps, (trip.start_lat, trip.end_lat)[deleted_index]) == (kept_id, True, None)
+    assert load_trip_points(trip)
+    assert deleted_times.isdisjoint(point.at for point in load_trip_points(trip))
+
+
+def test_merge_with_trip_deleted_while_open_does_not_affect_next_trip(client, car, simulator):
+    late_records = deliver_trip_in_two_parts(simulator, is_finished=False)
+    client.delete(f"/trips/{load_trips(car)[1].id}")
+    deliver_records(late_records, simulator.now)
+    deliver_new_records(simulator.drive(km=1).park(minutes=6))
+
+    deliver_new_records(simulator.drive(km=1).park(minutes=6))
+
+    assert [(trip.has_gaps, trip.end_lat is None) for trip in load_trips(car)] == [(True, True), (False, False)]
 
 
 def test_revised_session_keeps_id_and_edited_rate(car, simulator):
