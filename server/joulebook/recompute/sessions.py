@@ -36,6 +36,9 @@ def update_session_figures(
 def _classify_location(session: ChargeSession, user: User) -> LocationType:
     if session.is_dc:
         return "fast"
+    if not user.has_location_consent and session.lat is not None:
+        # The home is already gone, and the pending erasure is about to keep this type as located_at_home.
+        return session.location_type
     home = build_position(user.home_lat, user.home_lon)
     return "home" if is_at_home(home, build_position(session.lat, session.lon), session.located_at_home) else "other"
 

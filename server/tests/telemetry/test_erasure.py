@@ -1,9 +1,11 @@
 import pytest
 
+from joulebook.accounts.tasks import erase_withdrawn_data
 from joulebook.alerts.models import AlertEvent
 from joulebook.battery.models import CapacityEstimate
 from joulebook.database import db
 from joulebook.logbook.state import decode_state
+from joulebook.recompute.tasks import process_recompute_requests
 from joulebook.telemetry.erasure import erase_consent_category
 from joulebook.telemetry.models import CarLogbook, Checkpoint, TelemetryRecord
 from joulebook.trips.models import TripPointChunk
@@ -63,6 +65,17 @@ def test_session_stays_at_home_after_location_erasure_without_cars_flag(user, ca
     deliver_new_records(simulator.drive(km=1))
 
     assert [session.location_type for session in load_sessions(car)] == ["home"]
+
+
+def test_session_stays_at_home_when_recompute_runs_before_location_erasure(client, car, simulator):
+    records = simulator.charge(kwh=1, minutes=10).unplug().take_records()
+    deliver_records(remove_fields(records, "LocatedAtHome"), simulator.now)
+    client.patch("/account", json={"consent": {"location": False}})
+
+    for task in (process_recompute_requests, erase_withdrawn_data, process_recompute_requests):
+        task()
+
+    assert [(session.lat, session.location_type) for session in load_sessions(car)] == [(None, "home")]
 
 
 def test_trips_erasure_cannot_be_undone_and_later_trips_are_recorded(user, car, simulator, late_record):
