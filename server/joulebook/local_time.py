@@ -1,9 +1,7 @@
 """Calendar days and months in a user's time zone."""
 
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
-
-from sqlalchemy import ColumnElement, SQLColumnExpression
 
 
 def get_day_start(day: date, zone: ZoneInfo) -> datetime:
@@ -25,6 +23,5 @@ def list_months(instants: list[datetime], zone: ZoneInfo) -> list[date]:
     return sorted({get_local_month(instant, zone) for instant in instants}, reverse=True)
 
 
-def build_month_condition(column: SQLColumnExpression[datetime], month: date, zone: ZoneInfo) -> ColumnElement[bool]:
-    """Compare with bounds computed here: an index serves them, and PostgreSQL's own zone names play no part."""
-    return (column >= get_day_start(month, zone)) & (column < get_day_start(add_months(month, 1), zone))
+def list_month_days(month: date) -> list[date]:
+    return [month + timedelta(days=offset) for offset in range((add_months(month, 1) - month).days)]

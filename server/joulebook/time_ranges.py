@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, DateTime, Integer, SQLColumnExpression, an
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.sql.selectable import TableValuedAlias
 
-from joulebook.local_time import add_months, get_day_start
+from joulebook.local_time import get_day_start, list_month_days
 
 
 class TimeRange(NamedTuple):
@@ -17,10 +17,6 @@ class TimeRange(NamedTuple):
 
     start_at: datetime
     end_at: datetime
-
-
-def list_month_days(month: date) -> list[date]:
-    return [month + timedelta(days=offset) for offset in range((add_months(month, 1) - month).days)]
 
 
 def build_day_range(first_day: date, last_day: date, zone: ZoneInfo) -> TimeRange:
@@ -46,5 +42,9 @@ def build_range_table(ranges: Sequence[TimeRange]) -> TableValuedAlias:
     )
 
 
-def build_range_condition(timestamp: SQLColumnExpression[datetime], ranges: TableValuedAlias) -> ColumnElement[bool]:
-    return and_(timestamp >= ranges.c.start_at, timestamp < ranges.c.end_at)
+def build_range_condition(
+    timestamp: SQLColumnExpression[datetime], time_range: TimeRange | TableValuedAlias
+) -> ColumnElement[bool]:
+    """time_range is one range, or a table from build_range_table."""
+    bounds = time_range if isinstance(time_range, TimeRange) else time_range.c
+    return and_(timestamp >= bounds.start_at, timestamp < bounds.end_at)

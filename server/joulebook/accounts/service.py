@@ -1,3 +1,4 @@
+from joulebook.accounts.locks import lock_user
 from joulebook.accounts.models import ErasureRequest, User
 from joulebook.accounts.schemas import Account, AccountUpdate, Consent, ConsentUpdate, HomeLocation, Units
 from joulebook.api.errors import ApiError
@@ -37,7 +38,8 @@ def build_consent(user: User) -> Consent:
 
 
 def apply_account_update(user: User, update: AccountUpdate) -> None:
-    db.session.refresh(user, with_for_update={"key_share": True, "of": User})
+    lock_user(user.id)
+    db.session.refresh(user)
     previous_inputs = get_logbook_inputs(user)
     if update.units:
         user.distance_unit = update.units.distance

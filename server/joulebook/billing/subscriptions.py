@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from joulebook.accounts.locks import lock_user
 from joulebook.accounts.models import User
 from joulebook.api.errors import ApiError
 from joulebook.billing.models import Plan, Subscription, SubscriptionState
@@ -9,7 +10,6 @@ from joulebook.billing.schemas import Entitlement, PlanOffer, SubscriptionRespon
 from joulebook.billing.service import RECORDING_PERIOD_AFTER_EXPIRY, get_subscription_state, has_entitlement
 from joulebook.database import db
 from joulebook.services import get_now, get_services, get_settings
-from joulebook.tesla.locks import lock_user
 from joulebook.tesla.service import request_telemetry_sync
 
 TRIAL_DURATION = timedelta(days=7)

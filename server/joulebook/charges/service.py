@@ -23,9 +23,7 @@ from joulebook.database import db
 from joulebook.local_time import list_months
 from joulebook.recompute.requests import request_car_recompute
 from joulebook.tariffs.schedules import load_session_schedule
-from joulebook.time_ranges import (
-    build_month_range,
-)
+from joulebook.time_ranges import build_month_range
 
 
 def build_charge_list(user: User, query: ChargeListQuery) -> ChargeList:

@@ -11,11 +11,7 @@ from sqlalchemy import func, select, true
 from joulebook.api.schemas import MoneyTotal
 from joulebook.charges.models import ChargeSession, LocationType
 from joulebook.database import db
-from joulebook.time_ranges import (
-    TimeRange,
-    build_range_condition,
-    build_range_table,
-)
+from joulebook.time_ranges import TimeRange, build_range_condition, build_range_table
 
 
 @dataclass

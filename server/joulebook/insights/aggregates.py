@@ -11,11 +11,7 @@ from joulebook.battery.models import CapacityEstimate
 from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.logbook.trip_energy import calculate_wh_per_km
-from joulebook.time_ranges import (
-    TimeRange,
-    build_range_condition,
-    build_range_table,
-)
+from joulebook.time_ranges import TimeRange, build_range_condition, build_range_table
 from joulebook.trips.models import Trip
 
 

@@ -15,9 +15,7 @@ from joulebook.insights.energy_mix import (
 )
 from joulebook.insights.models import EnergyMix
 from joulebook.insights.schemas import ChargerShare, ChargerType, EnergyMixSource, GenerationShare, MonthlyEnergy
-from joulebook.time_ranges import (
-    build_month_range,
-)
+from joulebook.time_ranges import build_month_range
 
 
 def load_monthly_energy(car: Car, month: date) -> MonthlyEnergy:

@@ -10,13 +10,9 @@ from joulebook.insights.aggregates import sum_trips
 from joulebook.insights.monthly_energy import build_monthly_energy
 from joulebook.insights.schemas import DailyDistance, MetricValue, MonthlyRecap
 from joulebook.insights.trends import build_comparison
-from joulebook.local_time import add_months
+from joulebook.local_time import add_months, list_month_days
 from joulebook.services import get_now
-from joulebook.time_ranges import (
-    build_day_range,
-    build_month_range,
-    list_month_days,
-)
+from joulebook.time_ranges import build_day_range, build_month_range
 
 
 def build_monthly_recap(car: Car, month: date) -> MonthlyRecap:

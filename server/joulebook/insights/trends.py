@@ -13,9 +13,7 @@ from joulebook.insights.aggregates import TripTotals, calculate_median_capacitie
 from joulebook.insights.schemas import InsightsReport, Metric, MetricComparison, MetricPoint, MetricSeries, MetricValue
 from joulebook.local_time import add_months, get_day_start, get_local_month
 from joulebook.services import get_now
-from joulebook.time_ranges import (
-    build_month_range,
-)
+from joulebook.time_ranges import build_month_range
 
 MONTHS_PER_YEAR = 12
 SERIES_MONTH_COUNT = 12

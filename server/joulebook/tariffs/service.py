@@ -2,6 +2,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import delete, exists, select, update
 
+from joulebook.accounts.locks import lock_user
 from joulebook.accounts.models import User
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
@@ -22,8 +23,7 @@ def replace_tariffs(user: User, tariffs_update: TariffsUpdate) -> None:
     for index, definition in enumerate(tariffs_update.tariffs):
         validate_coverage(definition, f"tariffs.{index}")
 
-    # The row lock serializes two devices that save at once.
-    db.session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+    lock_user(user.id)
     if tariffs_update.keep_past_costs:
         _lock_past_costs(user)
     _retire_current_tariffs(user)

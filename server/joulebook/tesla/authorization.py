@@ -5,13 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from joulebook.accounts.locks import lock_user
 from joulebook.accounts.models import User
 from joulebook.api.errors import ApiError
 from joulebook.database import db
 from joulebook.services import build_redis_key, get_now, get_services, get_settings
 from joulebook.tesla.errors import TeslaError, TeslaUnavailableError
 from joulebook.tesla.fleet_api import FleetApi
-from joulebook.tesla.locks import lock_links, lock_user
+from joulebook.tesla.locks import lock_links
 from joulebook.tesla.models import DUE_IMMEDIATELY, CarLink, TeslaAccount
 from joulebook.tesla.oauth import TokenSet, build_authorization_url, exchange_code, get_code_region
 from joulebook.tesla.settings import Region

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from joulebook.accounts.locks import lock_user
 from joulebook.accounts.models import User
 from joulebook.api.errors import ApiError, NotFoundError
 from joulebook.cars.models import Car
@@ -15,7 +16,7 @@ from joulebook.services import get_now
 from joulebook.tesla.cleanup import delete_link
 from joulebook.tesla.eligibility import Eligibility, assess_eligibility
 from joulebook.tesla.fleet_api import FleetApi
-from joulebook.tesla.locks import lock_account, lock_links, lock_user, lock_vins
+from joulebook.tesla.locks import lock_account, lock_links, lock_vins
 from joulebook.tesla.models import DUE_IMMEDIATELY, CarLink, TeslaAccount
 from joulebook.tesla.tokens import call_fleet_api
 

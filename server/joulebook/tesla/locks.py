@@ -5,13 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 
-from joulebook.accounts.models import User
 from joulebook.database import db
 from joulebook.tesla.models import CarLink, TeslaAccount
-
-
-def lock_user(user_id: UUID) -> None:
-    db.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 
 def lock_account(account_id: UUID) -> TeslaAccount | None:

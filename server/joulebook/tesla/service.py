@@ -4,10 +4,11 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from joulebook.accounts.locks import lock_user
 from joulebook.cars.models import Car
 from joulebook.database import db
 from joulebook.tesla.cleanup import delete_account, delete_link, has_links
-from joulebook.tesla.locks import lock_account, lock_links, lock_user
+from joulebook.tesla.locks import lock_account, lock_links
 from joulebook.tesla.models import DUE_IMMEDIATELY, CarLink, TeslaAccount
 
 

@@ -9,7 +9,8 @@ from sqlalchemy import ColumnElement, case, func, or_, select
 from joulebook.accounts.models import User
 from joulebook.api.schemas import MoneyTotal
 from joulebook.database import db
-from joulebook.local_time import build_month_condition, list_months
+from joulebook.local_time import list_months
+from joulebook.time_ranges import build_month_range, build_range_condition
 from joulebook.trips.models import Trip
 from joulebook.trips.schemas import TripMonth
 
@@ -21,7 +22,9 @@ def compute_trip_months(
     months = list_months([trip.start_at for trip in trips], user.zone_info)
     if not months:
         return []
-    month_conditions = [(build_month_condition(Trip.start_at, month, user.zone_info), month) for month in months]
+    month_conditions = [
+        (build_range_condition(Trip.start_at, build_month_range(month, user.zone_info)), month) for month in months
+    ]
     rows = db.session.execute(
         select(
             case(*month_conditions).label("month"),
