@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { DevServer } from './DevServer';
+
 /** Goes from the first Link Car step through the fake Tesla's authorization page. */
 export async function signInWithTesla(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: /with Tesla$/ }).click();
@@ -20,4 +22,8 @@ export async function linkCars(page: Page, email: string, names: string[]): Prom
   await selectVehicles(page, names);
   await page.getByRole('button', { name: /^Link \d car/ }).click();
   await expect(page.getByText('Choose your cars')).toBeHidden();
+}
+
+export async function listConfiguredVins(server: DevServer): Promise<string[]> {
+  return Object.keys((await server.sendControlRequest<{ configs: object }>('GET', '/dev/tesla')).configs);
 }
