@@ -6,6 +6,10 @@ export type Subscription = Schema<'SubscriptionResponse'>;
 export type PlanOffer = Schema<'PlanOffer'>;
 export type Plan = PlanOffer['plan'];
 
+export function isPaid(subscription: Subscription | null): boolean {
+  return subscription?.state === 'active' || subscription?.state === 'grace';
+}
+
 export interface SubscriptionApi {
   getEntitlement(): Promise<Entitlement>;
   startTrial(plan: Plan): Promise<Entitlement>;

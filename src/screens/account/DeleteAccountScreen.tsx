@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccount } from '@/api/account/hooks';
 import { useCars } from '@/api/cars/hooks';
+import { isPaid } from '@/api/subscription/api';
 import { useEntitlement } from '@/api/subscription/hooks';
 import {
   Banner,
@@ -26,8 +27,8 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const { t } = useTranslation('account');
   const getErrorMessage = useErrorMessage();
   const carNames = useCars().data?.map(({ name }) => name) ?? [];
-  const subscriptionState = useEntitlement().data?.subscription?.state;
-  const isPaying = subscriptionState === 'active' || subscriptionState === 'grace';
+  const { data: entitlement } = useEntitlement();
+  const isPaying = entitlement?.arePurchasesAvailable && isPaid(entitlement.subscription);
   const deletion = useDeleteAccount(() => showToast(t('deletion.done')));
   const [typedWord, setTypedWord] = useState('');
   const word = t('deletion.word');
@@ -38,8 +39,19 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
     deletion.mutate();
   }
 
+  // The field is in the footer, so that it stays above the keyboard with its button.
   const footer = (
     <>
+      <TextField
+        label={t('deletion.prompt', { word })}
+        value={typedWord}
+        onChangeText={setTypedWord}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        suffix={isConfirmed && <Icon name="checkmark-circle" color="success" />}
+      />
       {deletion.error && <Banner tone="error" message={getErrorMessage(deletion.error)} />}
       <Button
         variant="destructive"
@@ -77,17 +89,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         label={t('deletion.exportFirst')}
         onPress={() => navigation.navigate('Export')}
       />
-      <TextField
-        label={t('deletion.prompt', { word })}
-        hint={isPaying ? t('deletion.subscriptionHint') : undefined}
-        value={typedWord}
-        onChangeText={setTypedWord}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        suffix={isConfirmed && <Icon name="checkmark-circle" color="success" />}
-      />
+      {isPaying && <Banner tone="neutral" message={t('deletion.subscriptionHint')} />}
     </Screen>
   );
 }

@@ -49,7 +49,7 @@ export function SubscriptionScreen({ navigation }: RootScreenProps<'Subscription
       {!arePurchasesAvailable && (
         <Banner tone="neutral" title={t('unavailable.title')} message={t('unavailable.message')} />
       )}
-      {arePurchasesAvailable && !isTrial && <Banner tone="neutral" message={t('subscription.manage')} />}
+      {arePurchasesAvailable && state === 'active' && <Banner tone="neutral" message={t('subscription.manage')} />}
     </Screen>
   );
 }

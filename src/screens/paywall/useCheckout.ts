@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Plan } from '@/api/subscription/api';
+import { isPaid, type Plan } from '@/api/subscription/api';
 import { usePurchase, useRestorePurchases } from '@/api/subscription/hooks';
 import { PurchaseError } from '@/billing';
 import { type Action, type BannerProps, showToast } from '@/components';
@@ -44,8 +44,8 @@ export function useCheckout(isTrialAvailable: boolean): Checkout {
 
   async function restorePurchases(): Promise<void> {
     setNotice(null);
-    const state = (await restore.mutateAsync()).subscription?.state;
-    if (state === 'active' || state === 'grace') showToast(t('restored'));
+    const { subscription } = await restore.mutateAsync();
+    if (isPaid(subscription)) showToast(t('restored'));
     else setNotice({ tone: 'neutral', message: t('nothingToRestore') });
   }
 

@@ -12,7 +12,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing, useTheme } from '@/theme';
 
-import { listTimeZones, searchTimeZones, type TimeZoneOption } from './timeZones';
+import { isTimeZoneSupported, listTimeZones, searchTimeZones, type TimeZoneOption } from './timeZones';
 
 export function TimeZoneScreen({ navigation }: RootScreenProps<'TimeZone'>): ReactElement {
   const { t } = useTranslation('settings');
@@ -23,10 +23,17 @@ export function TimeZoneScreen({ navigation }: RootScreenProps<'TimeZone'>): Rea
   const deviceName = getCalendars()[0].timeZone;
   const update = useUpdateAccount();
   const [query, setQuery] = useState('');
+  const [isUnsupported, setIsUnsupported] = useState(false);
   const options = useMemo(
     () => listTimeZones([savedName, deviceName].filter((name) => name != null)),
     [savedName, deviceName],
   );
+
+  function saveTimeZone(name: string): void {
+    const isSupported = isTimeZoneSupported(name);
+    setIsUnsupported(!isSupported);
+    if (isSupported) update.mutate({ timezone: name }, { onSuccess: navigation.goBack });
+  }
 
   function renderOption({ item: { name, city, description } }: { item: TimeZoneOption }): ReactElement {
     const isSaving = update.isPending && update.variables.timezone === name;
@@ -41,7 +48,7 @@ export function TimeZoneScreen({ navigation }: RootScreenProps<'TimeZone'>): Rea
         trailing={isSaving ? <ActivityIndicator color={colors.accent} /> : checkmark}
         showChevron={false}
         disabled={update.isPending}
-        onPress={() => update.mutate({ timezone: name }, { onSuccess: navigation.goBack })}
+        onPress={() => saveTimeZone(name)}
       />
     );
   }
@@ -59,6 +66,7 @@ export function TimeZoneScreen({ navigation }: RootScreenProps<'TimeZone'>): Rea
         returnKeyType="search"
         suffix={<Icon name="search-outline" color="textSecondary" />}
       />
+      {isUnsupported && <Banner tone="error" message={t('timeZone.unsupported')} />}
       {update.error && <Banner tone="error" message={getErrorMessage(update.error)} />}
     </View>
   );

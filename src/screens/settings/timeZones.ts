@@ -1,5 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
+import { getLocalDateTime } from '@/utils/timeZone';
+
 export interface TimeZoneOption {
   /** The IANA name. */
   name: string;
@@ -24,7 +26,8 @@ export function getTimeZoneCity(name: string): string {
 
 /** Also describes an alias or UTC, which a device may report but the list lacks. */
 function buildOption(name: string): TimeZoneOption {
-  const zone = rawTimeZones.find((candidate) => candidate.name === name || candidate.group.includes(name));
+  const zone =
+    rawTimeZones.find((candidate) => candidate.name === name) ?? rawTimeZones.find(({ group }) => group.includes(name));
   const description = zone ? `${zone.countryName} · ${zone.alternativeName}` : name;
   const searchTerms = [name, description, zone?.abbreviation, ...(zone?.mainCities ?? []), ...(zone?.group ?? [])];
   return { name, city: getTimeZoneCity(name), description, searchText: normalizeText(searchTerms.join(' ')) };
@@ -41,4 +44,14 @@ export function listTimeZones(pinnedNames: string[]): TimeZoneOption[] {
 export function searchTimeZones(options: TimeZoneOption[], query: string): TimeZoneOption[] {
   const words = normalizeText(query).split(/\s+/);
   return options.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+}
+
+/** An older system lacks recent names, such as Europe/Kyiv, and could format no date in them. */
+export function isTimeZoneSupported(name: string): boolean {
+  try {
+    getLocalDateTime(0, name);
+    return true;
+  } catch {
+    return false;
+  }
 }
