@@ -87,14 +87,14 @@ test(
     await page.getByRole('combobox', { name: 'Pressure' }).selectOption('psi');
 
     await app.openTab('Car');
-    await expectImperialScreen(page, [/\d\smi\b/, /\d\s?°F/, /\d\spsi/]);
+    await expectImperialScreen(page, [/\d\smi\b/, /\d\spsi/]);
     await app.openTab('Charging');
     await expectImperialScreen(page, [/10\.0\skWh/]);
     await app.openTab('Insights');
     await expectImperialScreen(page, [/\d\smi\b/]);
     await app.openTab('Trips');
     await page.getByRole('button', { name: /7\.5\smi/ }).click();
-    await expectImperialScreen(page, [/\d\smph/, /\d\sWh\/mi/]);
+    await expectImperialScreen(page, [/\d\smph/, /\d\sWh\/mi/, /\d\s?°F/]);
     await pressButton(page, 'Back');
 
     await app.openTab('Settings');
@@ -114,7 +114,9 @@ test(
     await linkCars(page, user.email, ['Aurora', 'Comet']);
     const { items } = await server.sendApiRequest<{ items: Car[] }>(user, 'GET', '/cars');
     await recordTrip(server, { ...user, carId: items[0]!.id }, { km: 12 });
-    await expect.poll(() => listConfiguredVins(server)).toHaveLength(2);
+    const listOwnConfiguredVins = async () =>
+      (await listConfiguredVins(server)).filter((vin) => items.some((car) => car.vin === vin));
+    await expect.poll(listOwnConfiguredVins).toHaveLength(2);
 
     await app.openTab('Settings');
     await pressButton(page, 'Delete account');
@@ -122,7 +124,7 @@ test(
     await pressButton(page, 'Delete account');
 
     await expect(page.getByText('Your account is deleted.')).toBeVisible();
-    await expect.poll(() => listConfiguredVins(server), { timeout: 30_000 }).toEqual([]);
+    await expect.poll(listOwnConfiguredVins, { timeout: 30_000 }).toEqual([]);
     expect((await readOfflineCopy(page)) ?? '').not.toContain('Aurora');
     await app.signIn(user.email);
     await giveConsentAndStartTrial(page);

@@ -19,8 +19,8 @@ export function useEntitlementUpdates(): void {
     () =>
       billing.onChange((entitlement) => {
         queryClient.setQueryData(queryKeys.subscription, entitlement);
-        // Logbook reads, car links and checks depend on the entitlement.
-        void queryClient.invalidateQueries();
+        // Reads that were refused with a 402 succeed now, and paused car links resume.
+        if (entitlement.isEntitled) void queryClient.invalidateQueries();
       }),
     [billing, queryClient],
   );
