@@ -21,7 +21,7 @@ async function pressButton(name: string | RegExp) {
 }
 
 async function submitCapacity(text: string) {
-  await pressButton(/^Capacity when new/);
+  await pressButton(/Capacity when new/);
   const input = await screen.findByLabelText('Usable capacity');
   await userEvent.clear(input);
   await userEvent.type(input, text);
@@ -164,7 +164,7 @@ describe('capacity when new', () => {
     const api = createMemoryApi();
     addCarRoutes(api, [buildCar({ capacityOverrideKwh: 80, nominalCapacityKwh: 80 })]);
     await renderBattery({}, api);
-    await pressButton(/^Capacity when new/);
+    await pressButton(/Capacity when new/);
 
     await pressButton('Use the estimate of 75.0 kWh');
 
@@ -179,7 +179,7 @@ describe('states', () => {
 
     await renderScreen(<BatteryScreen />, { api });
 
-    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   test('without diagnostics consent it offers to turn it on and shows no progress', async () => {

@@ -202,7 +202,7 @@ describe('states', () => {
 
     await renderScreen(<InsightsScreen />, { api });
 
-    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   test('a car without history shows the empty state', async () => {

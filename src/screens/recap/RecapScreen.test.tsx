@@ -105,7 +105,7 @@ test('the first load shows a skeleton', async () => {
 
   await renderScreen(RecapScreen, { api, params: PARAMS });
 
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 test.each([500, 'offline'] as const)('a failed load (%s) offers Retry', async (failure) => {
