@@ -32,11 +32,12 @@ async function presentAlertOnce(services: Services, alert: Alert): Promise<boole
 
 /** An alert that the system blocks stays unacknowledged, so that the server emails it. */
 export async function deliverAlerts(services: Services, alerts: Alert[]): Promise<void> {
-  await Promise.all(
-    alerts.map(async (alert) => {
-      if (await enqueue(() => presentAlertOnce(services, alert))) await services.api.alerts.acknowledgeAlert(alert.id);
-    }),
-  );
+  const results = alerts.map(async (alert) => {
+    if (await enqueue(() => presentAlertOnce(services, alert))) await services.api.alerts.acknowledgeAlert(alert.id);
+  });
+  // A background task must not end at the first failure while other alerts are still being shown.
+  await Promise.allSettled(results);
+  await Promise.all(results);
 }
 
 /** The background job. It rejects when a request fails. */

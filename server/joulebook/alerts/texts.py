@@ -72,4 +72,4 @@ def describe_tires(details: dict[str, Any], time: str, user: User) -> str:
     readings = [format_pressure(bar, user.pressure_unit) for bar in pressures_bar.values() if bar is not None]
     if len(readings) < len(pressures_bar):
         return f"{sentence} {time}."
-    return f"{sentence} {time}: {join_phrases(readings)}."
+    return f"{sentence} {time} ({join_phrases(readings)})."

@@ -23,7 +23,7 @@ EXPECTED_TEXTS = {
     "not_plugged_in": ("Aurora isn't plugged in", "It was at home without the cable at 21:00. The battery was at 15%."),
     "left_unlocked": ("Aurora was left unlocked", "It was still unlocked at 08:10, with nobody at the wheel."),
     "window_open": ("Aurora has a window open", "The rear driver window was still open at 08:10."),
-    "low_tire_pressure": ("Aurora has low tire pressure", "The rear left tire was low at 08:00: 2.3 bar."),
+    "low_tire_pressure": ("Aurora has low tire pressure", "The rear left tire was low at 08:00 (2.3 bar)."),
     "low_battery": ("Aurora's battery is low", "It fell below your threshold at 08:03. The battery was at 15%."),
     "software_update": ("Aurora has a software update", "Version 2026.38.7 became available at 08:00."),
 }

@@ -22,7 +22,7 @@ from tests.factories import create_alert, create_car, create_user
         ("not_plugged_in", {"soc_pct": 15}, "It was at home without the cable at 08:00. The battery was at 15%."),
         ("left_unlocked", {}, "It was still unlocked at 08:00, with nobody at the wheel."),
         ("window_open", {"windows": ["rd"]}, "The rear driver window was still open at 08:00."),
-        ("low_tire_pressure", {"tires": {"fr": 2.4}}, "The front right tire was low at 08:00: 2.4 bar."),
+        ("low_tire_pressure", {"tires": {"fr": 2.4}}, "The front right tire was low at 08:00 (2.4 bar)."),
         (
             "low_tire_pressure",
             {"tires": {"fl": None, "rr": 2.4}},
@@ -44,4 +44,4 @@ def test_tire_pressure_is_in_the_users_unit(app):
 
     text = compose_alert_text(create_alert(car, type="low_tire_pressure", details={"tires": {"fr": 2.4}}), car)
 
-    assert text.body.endswith("35 psi.")
+    assert text.body.endswith("(35 psi).")

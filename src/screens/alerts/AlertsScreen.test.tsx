@@ -6,6 +6,7 @@ import { addAccountRoutes } from '@dev/api/fixtures/account';
 import { addAlertRoutes } from '@dev/api/fixtures/alerts';
 import { FakePush } from '@dev/standIns/FakePush';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { pressButton } from '@dev/testing/userActions';
 
 import { AlertsMenuRow } from './AlertsMenuRow';
 import { AlertsScreen } from './AlertsScreen';
@@ -26,7 +27,7 @@ async function pressSwitch(name: string) {
 async function enterTime(fieldName: RegExp, time: string) {
   // A closed sheet stays mounted in Jest, where its animation never ends.
   const sheetCount = screen.queryAllByLabelText('Time').length;
-  await userEvent.press(await screen.findByRole('button', { name: fieldName }));
+  await pressButton(fieldName);
   await waitFor(() => expect(screen.getAllByLabelText('Time')).toHaveLength(sheetCount + 1));
   await fireEvent.changeText(screen.getAllByLabelText('Time').at(-1)!, time);
   await userEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(-1)!);
@@ -57,7 +58,7 @@ test('Retry loads the rules after a failure', async () => {
   await screen.findByText('Couldn’t load your alert settings');
   api.recover();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByRole('switch', { name: 'Charging' })).toBeChecked();
 });
@@ -93,7 +94,7 @@ test.each([500, 'offline'] as const)('a save that fails with %s is reported and 
 
 test('a single type can be muted', async () => {
   const { api } = await renderAlerts();
-  await userEvent.press(await screen.findByRole('button', { name: /Alert types/ }));
+  await pressButton(/Alert types/);
 
   await pressSwitch('No power');
 
@@ -151,7 +152,7 @@ test('the tire threshold is set in psi and saved in bar', async () => {
 test('Allow asks for permission and removes the banner', async () => {
   await renderAlerts({ push: new FakePush('undetermined') });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Allow' }));
+  await pressButton('Allow');
 
   await waitFor(() => expect(screen.queryByText('Allow notifications')).not.toBeOnTheScreen());
   expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
@@ -170,7 +171,7 @@ test('a denied permission leads to the system settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderAlerts({ push: new FakePush('denied') });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
 
   expect(openSettings).toHaveBeenCalled();
 });
@@ -185,7 +186,7 @@ test('missing location and diagnostics consent each offer Turn on', async () => 
 test('the header opens the recent alerts', async () => {
   const { getCurrentRoute } = await renderAlerts();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Recent alerts' }));
+  await pressButton('Recent alerts');
 
   expect(getCurrentRoute()?.name).toBe('RecentAlerts');
 });

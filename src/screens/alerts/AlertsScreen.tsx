@@ -4,20 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAlertRules } from '@/api/alerts/hooks';
-import {
-  IconButton,
-  LoadError,
-  MenuGroup,
-  Screen,
-  ScreenHeader,
-  SectionTitle,
-  Skeleton,
-  SkeletonGroup,
-} from '@/components';
-import { layout, radius, spacing } from '@/theme';
+import { IconButton, LoadError, MenuGroup, Screen, ScreenHeader, SectionTitle, SkeletonCards } from '@/components';
+import { spacing } from '@/theme';
 
 import { HomeCard } from '../home/HomeCard';
-import { AlertTypesRow } from './AlertTypesRow';
 import { PermissionBanner, SaveErrorBanner } from './banners';
 import { CategoriesGroup } from './CategoriesGroup';
 import { QuietHoursGroup } from './QuietHoursGroup';
@@ -25,7 +15,7 @@ import { SwitchRow } from './SwitchRow';
 import { ThresholdsGroup } from './ThresholdsGroup';
 import { type RulesEditor, useRulesEditor } from './useRulesEditor';
 
-const SKELETON_CARD_HEIGHTS = [330, 168, 226];
+const SKELETON_CARD_HEIGHTS = [410, 168, 226];
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation('alerts');
@@ -42,7 +32,7 @@ export function AlertsScreen(): ReactElement {
     >
       <PermissionBanner />
       <LoadError query={query} title={t('loadError')} />
-      {query.isPending && <SettingsSkeleton />}
+      {query.isPending && <SkeletonCards heights={SKELETON_CARD_HEIGHTS} />}
       {editor && <AlertSettings {...editor} />}
     </Screen>
   );
@@ -68,26 +58,11 @@ function AlertSettings(editor: RulesEditor): ReactElement {
           isOn={editor.rules.isEmailEnabled}
           onChange={(isEmailEnabled) => editor.updateRules({ isEmailEnabled })}
         />
-        <AlertTypesRow {...editor} />
       </MenuGroup>
     </>
   );
 }
 
-function SettingsSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup style={styles.skeleton}>
-      {SKELETON_CARD_HEIGHTS.map((height) => (
-        <View key={height} style={styles.section}>
-          <Skeleton width={96} height={16} />
-          <Skeleton height={height} borderRadius={radius.large} />
-        </View>
-      ))}
-    </SkeletonGroup>
-  );
-}
-
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.sm },
-  skeleton: { gap: layout.cardGap },
 });

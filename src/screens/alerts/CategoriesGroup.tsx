@@ -8,13 +8,15 @@ import { useOpenConsentSettings } from '@/hooks/useOpenConsentSettings';
 import { ALERT_CATEGORIES, TYPES_BY_CATEGORY } from '@/push/categories';
 import { usePushPermission } from '@/push/usePushPermission';
 
+import { AlertTypesRow } from './AlertTypesRow';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { SwitchRow } from './SwitchRow';
 import { type RulesEditor, setMembership } from './useRulesEditor';
 
 const DIAGNOSTICS_CATEGORIES: AlertCategory[] = ['tires', 'software'];
 
-export function CategoriesGroup({ rules, updateRules }: RulesEditor): ReactElement {
+export function CategoriesGroup(editor: RulesEditor): ReactElement {
+  const { rules, updateRules } = editor;
   const { t } = useTranslation('alerts');
   const { permission, requestPermission } = usePushPermission();
   const openConsentSettings = useOpenConsentSettings();
@@ -45,6 +47,7 @@ export function CategoriesGroup({ rules, updateRules }: RulesEditor): ReactEleme
             onChange={(isOn) => setCategoryEnabled(category, isOn)}
           />
         ))}
+        <AlertTypesRow {...editor} />
       </MenuGroup>
       {isDiagnosticsOff && <ConsentOffNotice category="diagnostics" onPress={openConsentSettings} />}
     </>

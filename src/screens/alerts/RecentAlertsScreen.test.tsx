@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { createMemoryApi } from '@dev/api';
 import { addAlertRoutes, buildAlert } from '@dev/api/fixtures/alerts';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { pressButton } from '@dev/testing/userActions';
 
 import type { Alert } from '@/api/alerts/api';
 
@@ -73,7 +74,7 @@ test('groups alerts by day in the time zone of the account', async () => {
 test('loads older alerts on request', async () => {
   await renderAlerts(Array.from({ length: 21 }, (_, index) => buildAlert({ id: `${index}`, title: `Alert ${index}` })));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Show older alerts' }));
+  await pressButton('Show older alerts');
 
   expect(await screen.findByText('Alert 20')).toBeOnTheScreen();
 });

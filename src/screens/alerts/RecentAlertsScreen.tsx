@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Alert } from '@/api/alerts/api';
 import { useAlerts } from '@/api/alerts/hooks';
-import { Button, EmptyState, LoadError, MenuGroup, Screen, ScreenHeader, Skeleton, SkeletonGroup } from '@/components';
+import { Button, EmptyState, LoadError, MenuGroup, Screen, ScreenHeader, SkeletonCards } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { useOpenAlert } from '@/push/useOpenAlert';
-import { radius, spacing } from '@/theme';
 
 import { AlertRow } from './AlertRow';
 import { PermissionBanner } from './banners';
+
+const SKELETON_CARD_HEIGHTS = [220, 220];
 
 export function RecentAlertsScreen(): ReactElement {
   const { t } = useTranslation('alerts');
@@ -24,12 +24,7 @@ export function RecentAlertsScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('recent.title')} onBack={navigation.goBack} />} onRefresh={query.refetch}>
       <PermissionBanner />
       {!query.isFetchNextPageError && loadError}
-      {query.isPending && (
-        <SkeletonGroup style={styles.skeleton}>
-          <Skeleton width={96} height={16} />
-          <Skeleton height={340} borderRadius={radius.large} />
-        </SkeletonGroup>
-      )}
+      {query.isPending && <SkeletonCards heights={SKELETON_CARD_HEIGHTS} />}
       {alerts?.length === 0 && (
         <EmptyState icon="notifications-outline" title={t('recent.emptyTitle')} message={t('recent.emptyMessage')} />
       )}
@@ -66,7 +61,3 @@ function AlertsByDay({ alerts }: { alerts: Alert[] }): ReactElement[] {
     </MenuGroup>
   ));
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.sm, marginTop: spacing.sm },
-});

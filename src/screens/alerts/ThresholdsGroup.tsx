@@ -59,6 +59,7 @@ function ThresholdRow({ value, formatValue, onSave, ...sliderProps }: ThresholdR
         {...sliderProps}
         value={value}
         valueText={quantity.text}
+        style={styles.slider}
         onChange={setDraggedValue}
         onSlidingComplete={(nextValue) => {
           setDraggedValue(null);
@@ -73,4 +74,6 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
+  // The track is inset by half the thumb; this aligns it with the label.
+  slider: { marginHorizontal: -spacing.md },
 });
