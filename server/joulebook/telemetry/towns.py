@@ -9,6 +9,11 @@ from joulebook.logbook.geo import Position
 COORDINATE_DECIMALS = 3
 
 
+def load_gazetteer() -> None:
+    """The first lookup loads it, which takes about a second."""
+    find_town(Position(0, 0))
+
+
 def find_place_label(place: Place) -> str | None:
     return place.name or find_town(place.position)
 
