@@ -1,11 +1,13 @@
 """Runs a simulator's records through the decoder and the pure fold, with no database."""
 
 import json
+from datetime import timedelta
 from zoneinfo import ZoneInfo
 
 import msgspec
 
 from dev.simulator import DEFAULT_HOME
+from dev.simulator.telemetry import encode_value
 from joulebook.logbook.fold import advance_time, apply_records
 from joulebook.logbook.geo import Position
 from joulebook.logbook.signals import Record, Signals
@@ -36,4 +38,19 @@ def build_logbook(simulator, *, without=(), lost_records=()):
     records = [record for record in simulator.records if record not in lost_records]
     apply_records(fold, decode_records(remove_fields(records, *without)))
     advance_time(fold, simulator.now.timestamp())
+    return fold
+
+
+def build_logbook_after_silence(simulator, *values_by_record):
+    """Return the fold after 8 silent hours and one partial record a second for each of values_by_record."""
+    fold = build_logbook(simulator)
+    records = [
+        {
+            "vin": simulator.vin,
+            "createdAt": (simulator.now + timedelta(hours=8, seconds=index)).isoformat(),
+            "data": [{"key": key, "value": encode_value(key, value)} for key, value in values.items()],
+        }
+        for index, values in enumerate(values_by_record)
+    ]
+    apply_records(fold, decode_records(records))
     return fold

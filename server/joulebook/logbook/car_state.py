@@ -15,6 +15,8 @@ SLEEP_TIMEOUT_SECONDS = 15 * 60
 # A waking car reports all its fields, over several records.
 WAKE_REPORT_SECONDS = 2 * 60
 MAX_FIX_SPEED_KMH = 300
+# On top of what MAX_FIX_SPEED_KMH allows, since the previous reading can itself be outdated.
+MAX_ODOMETER_JUMP_KM = 500
 DESTINATION_RADIUS_KM = 0.3
 # Starting lasts a few seconds. When it lasts longer under power, the change to Charging was lost.
 MAX_STARTING_SECONDS = 30
@@ -83,13 +85,21 @@ def reset_charge_signals(signals: Signals) -> None:
 
 
 def drop_implausible_signals(state: LogbookState, record: Record) -> Record:
-    """Return record without a falling odometer, and without a fix that no earlier fix supports."""
+    """Return record without an impossible odometer reading, and without a fix that no earlier fix supports."""
     signals = record.signals
-    if signals.odometer_km is not None and signals.odometer_km < (state.signals.odometer_km or 0):
+    if signals.odometer_km is not None and not _is_odometer_plausible(state, record.at, signals.odometer_km):
         signals = replace(signals, odometer_km=None)
     if signals.position is not None and not _accept_fix(state, Fix(record.at, signals.position)):
         signals = replace(signals, position=None)
     return record if signals is record.signals else Record(record.at, signals)
+
+
+def _is_odometer_plausible(state: LogbookState, at: UnixTime, odometer_km: float) -> bool:
+    """One reading that is too high would make every later one look like a fall."""
+    if state.signals.odometer_km is None:
+        return True
+    drivable_km = MAX_FIX_SPEED_KMH * (at - state.signal_times["odometer_km"]) / 3600
+    return 0 <= odometer_km - state.signals.odometer_km <= drivable_km + MAX_ODOMETER_JUMP_KM
 
 
 def _accept_fix(state: LogbookState, fix: Fix) -> bool:

@@ -39,6 +39,9 @@ def update_session(fold: Fold, at: UnixTime) -> None:
         if session:
             _set_power_flow(state, session, at, is_flowing=has_power)
     elif signals.charge_state == "Disconnected":
+        if state.has_session_since_plug_in and signals.dc_power_kw:
+            # Its return to 0 was lost, and it would make the next session a DC one.
+            reset_charge_signals(signals)
         _disconnect_cable(fold, at)
     elif session:
         _set_power_flow(state, session, at, is_flowing=False)

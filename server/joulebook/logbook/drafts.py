@@ -67,6 +67,7 @@ class TripDraft(Struct, omit_defaults=True):
     outside_temp_c: float | None = None
     temp_duration_seconds: float = 0
     has_gaps: bool = False
+    has_unrecorded_charge: bool = False
     is_unrecorded: bool = False
     accepts_readings: bool = True
     points: SeriesTail = field(default_factory=SeriesTail)

@@ -16,7 +16,7 @@ from joulebook.logbook.charge_sessions import end_session_for_drive, expire_stal
 from joulebook.logbook.signals import Record, UnixTime
 from joulebook.logbook.state import Fold, LogbookState, encode_state
 from joulebook.logbook.trips import expire_trip, get_open_trip, get_trip_deadline, update_trip
-from joulebook.logbook.unrecorded import assign_odometer_advance, detect_unrecorded_charge
+from joulebook.logbook.unrecorded import assign_odometer_advance, detect_unrecorded_charge, detect_unrecorded_unplug
 
 CHECKPOINT_INTERVAL_SECONDS = 30 * 60
 
@@ -66,6 +66,7 @@ def _apply_record(fold: Fold, record: Record) -> None:
     is_trip_starting = is_driving and state.last_record_at is not None and get_open_trip(state) is None
     previous_contact = find_contact_before_drive(state, record.at) if is_trip_starting else None
     silence_seconds = record.at - (state.last_record_at or record.at)
+    detect_unrecorded_unplug(fold, record)
     odometer_advance_km = assign_odometer_advance(fold, record)
     merge_signals(state, record)
 

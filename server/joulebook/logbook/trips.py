@@ -96,8 +96,8 @@ def record_trip_end_readings(state: LogbookState, at: UnixTime) -> None:
     soc_pct = state.signals.soc_pct
     if soc_pct is None or state.signal_times["soc_pct"] <= trip.start_at:
         return
-    # A charge within an unrecorded drive hides its consumption.
-    is_hidden = trip.is_unrecorded and soc_pct > (trip.start_soc or 0)
+    # A charge within the trip hides its consumption.
+    is_hidden = trip.has_unrecorded_charge or (trip.is_unrecorded and soc_pct > (trip.start_soc or 0))
     trip.end_soc = None if is_hidden else soc_pct
 
 

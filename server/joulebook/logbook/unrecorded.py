@@ -13,6 +13,7 @@ MAX_AVERAGE_SPEED_KMH = 200
 # Straight lines between fixes are shorter than the road.
 MAX_ODOMETER_TO_GPS_RATIO = 1.2
 MIN_UNRECORDED_SOC_RISE_PCT = 5
+MIN_UNPLUG_SOC_FALL_PCT = 5
 SOC_NOISE_PCT = 1
 
 
@@ -36,7 +37,7 @@ def assign_odometer_advance(fold: Fold, record: Record) -> float:
         previous_trip.odometer_distance_km += advance_km
     else:
         contact = find_contact_before_drive(state, record.at)
-        _leave_previous_place(fold, contact)
+        _apply_unrecorded_departure(fold, contact)
         start_at = max(contact.at, previous_trip.start_at + MIN_START_INTERVAL_SECONDS if previous_trip else 0)
         replace_trip(fold, _create_unrecorded_trip(contact, start_at, record.at, advance_km))
     return 0
@@ -52,11 +53,19 @@ def _get_late_advance_limit_km(trip: TripDraft) -> float:
     return MIN_UNRECORDED_DISTANCE_KM + unmeasured_km
 
 
-def _leave_previous_place(fold: Fold, contact: Contact) -> None:
+def _apply_unrecorded_departure(fold: Fold, contact: Contact) -> None:
     state = fold.state
-    state.location_stale_at = contact.at
+    _mark_location_stale(state, contact)
     if state.signal_times.get("charge_state", 0) <= contact.at:
         end_session_for_drive(fold, state.clock)
+
+
+def _mark_location_stale(state: LogbookState, contact: Contact) -> None:
+    state.location_stale_at = contact.at
+    session = state.session
+    # A waking car can report the SOC of an unrecorded charge before the odometer shows that it has moved.
+    if session and session.is_unrecorded and (session.stopped_at or 0) > contact.at:
+        session.place = Place()
 
 
 def _create_unrecorded_trip(contact: Contact, start_at: UnixTime, end_at: UnixTime, distance_km: float) -> TripDraft:
@@ -86,12 +95,26 @@ def _split_off_unrecorded_trip(fold: Fold, trip: TripDraft, record: Record, adva
         unrecorded_trip.end_soc = first_soc
     fold.finished_trips.append(unrecorded_trip)
 
-    state.location_stale_at = contact.at
+    _mark_location_stale(state, contact)
     trip.start_place, trip.start_soc = Place(first_position), first_soc
     trip.cursor.position, trip.cursor.is_gap_pending = first_position, False
     trip.has_gaps, trip.gps_distance_km = False, 0
     trip.points.first_index, trip.points.rows = 0, []
     append_point(trip, trip.start_at, first_soc)
+
+
+def detect_unrecorded_unplug(fold: Fold, record: Record) -> None:
+    """End a silent session at its last record when record cannot belong to it. Call it before merge_signals."""
+    state, signals = fold.state, record.signals
+    session = get_resumable_session(state)
+    if session is None or session.stopped_at is not None or record.at - state.clock < SLEEP_TIMEOUT_SECONDS:
+        return
+    has_soc_fallen = signals.soc_pct is not None and signals.soc_pct <= (session.end_soc or 0) - MIN_UNPLUG_SOC_FALL_PCT
+    has_changed_to_dc = bool(signals.dc_power_kw) and not session.is_dc
+    # The rest of such a charge is in no counter, and would make the capacity look far too low.
+    has_lost_counter = signals.dc_energy_kwh == 0 and session.dc_counter.counted_kwh > 0
+    if has_soc_fallen or has_changed_to_dc or has_lost_counter:
+        end_session_for_drive(fold, state.clock)
 
 
 def detect_unrecorded_charge(fold: Fold, at: UnixTime, soc_pct: float) -> None:
@@ -101,12 +124,14 @@ def detect_unrecorded_charge(fold: Fold, at: UnixTime, soc_pct: float) -> None:
     state.soc_baseline = SocReading(at, soc_pct)
     if baseline is None or _is_explained_by_session(state, at):
         return
+    is_charge = round(soc_pct - baseline.soc_pct, 6) >= MIN_UNRECORDED_SOC_RISE_PCT
     # The first reading of a trip can reveal a charge that preceded it.
     if trip and (trip.first_soc is not None or at > trip.start_at + LATE_READING_SECONDS):
+        trip.has_unrecorded_charge = trip.has_unrecorded_charge or (is_charge and trip.parked_at is None)
         return
     if session and _continues_unrecorded_session(session, at, soc_pct):
         session.stopped_at, session.end_soc = at, soc_pct
-    elif round(soc_pct - baseline.soc_pct, 6) >= MIN_UNRECORDED_SOC_RISE_PCT:
+    elif is_charge:
         end_at = trip.start_at if trip else at
         replace_session(fold, _create_unrecorded_session(state, baseline, end_at, soc_pct))
         if trip:

@@ -3,9 +3,9 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from dev.simulator import CarSimulator
-from joulebook.logbook.drafts import EnergyCounter
+from joulebook.logbook.drafts import EnergyCounter, Place
 from joulebook.logbook.series import parse_energy_intervals, parse_samples
-from tests.folding import build_logbook
+from tests.folding import build_logbook, build_logbook_after_silence
 
 COUNTER_FIELDS = ["ACChargingEnergyIn", "DCChargingEnergyIn"]
 
@@ -159,6 +159,44 @@ def test_silence_marks_gap_and_does_not_end_session():
     assert (session.status, session.has_gaps) == ("active", True)
     assert session.energy_added_kwh == pytest.approx(6, abs=0.1)
     assert sum(sample.is_after_gap for sample in parse_samples(session.samples.rows)) == 1
+
+
+@pytest.mark.parametrize("values", [{"Soc": 40}, {"DCChargingPower": 100, "DCChargingEnergyIn": 30}])
+def test_silent_session_ends_at_last_record_when_car_was_evidently_unplugged(values):
+    simulator = CarSimulator(soc_pct=50).charge(minutes=60)
+    [expected] = build_logbook(simulator).sessions
+    last_record_at = simulator.now.timestamp()
+
+    session = build_logbook_after_silence(simulator, values).sessions[0]
+
+    assert (session.status, session.end_at, session.is_dc) == ("completed", last_record_at, False)
+    assert (session.energy_added_kwh, session.end_soc) == (expected.energy_added_kwh, expected.end_soc)
+
+
+def test_rest_of_silent_charge_is_unrecorded_when_counters_were_reset():
+    simulator = CarSimulator(soc_pct=20).charge(minutes=120)
+    last_soc = pytest.approx(simulator.vehicle.soc_pct)
+
+    fold = build_logbook_after_silence(simulator, {"Soc": 80, "ACChargingEnergyIn": 0, "DCChargingEnergyIn": 0})
+
+    assert [(session.end_soc, session.is_unrecorded) for session in fold.sessions] == [(last_soc, False), (80, True)]
+
+
+def test_unrecorded_charge_has_no_place_when_odometer_then_shows_drive():
+    [session] = build_logbook_after_silence(CarSimulator(soc_pct=50), {"Soc": 80}, {"Odometer": 12_500}).sessions
+
+    assert session.place == Place()
+
+
+def test_dc_power_left_over_from_unplugged_session_does_not_make_next_session_dc():
+    simulator = CarSimulator(soc_pct=20).charge(minutes=5, is_dc=True)
+    next_values = {"DetailedChargeState": "DetailedChargeStateCharging", "ACChargingPower": 11}
+
+    fold = build_logbook_after_silence(
+        simulator, {"DetailedChargeState": "DetailedChargeStateDisconnected"}, next_values
+    )
+
+    assert [session.is_dc for session in fold.sessions] == [True, False]
 
 
 def test_counter_increase_long_after_end_does_not_count():

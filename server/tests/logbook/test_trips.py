@@ -142,6 +142,21 @@ def test_odometer_jump_becomes_unrecorded_trip():
     assert trip.end_soc < trip.start_soc
 
 
+def test_impossible_odometer_reading_is_dropped_and_later_ones_count():
+    simulator = CarSimulator().drive(km=3).send_values({"Odometer": 900_000}).wait(seconds=30).drive(km=2)
+
+    assert get_distances(simulator.park(minutes=6)) == pytest.approx([5], abs=0.01)
+
+
+def test_charge_within_outage_makes_trip_energy_unknown():
+    simulator = CarSimulator(soc_pct=20).drive(km=3).disconnect().charge(to_soc=60, is_dc=True)
+    simulator.drive(km=1).reconnect().drive(km=2).park(minutes=6)
+
+    [trip] = build_logbook(simulator).trips
+
+    assert (trip.distance_km, trip.end_soc) == (pytest.approx(6, abs=0.01), None)
+
+
 def test_unrecorded_trip_has_no_end_soc_when_soc_rose():
     simulator = CarSimulator(soc_pct=40).disconnect().drive(km=20).charge(to_soc=80).unplug().reconnect()
 
