@@ -13,6 +13,7 @@ from typing import NamedTuple
 
 import requests
 from pydantic import SecretStr
+from pydantic_settings import BaseSettings
 
 from dev.ports import LOOPBACK_HOST
 from joulebook.settings import Settings
@@ -87,9 +88,11 @@ def kill_process_group(process: Process) -> None:
         process.wait()
 
 
-def convert_settings_to_environment(settings: Settings) -> dict[str, str]:
+def convert_settings_to_environment(settings: BaseSettings) -> dict[str, str]:
     return {
-        name.upper(): json.dumps(value, default=_format_setting) if isinstance(value, dict) else _format_setting(value)
+        name.upper(): json.dumps(value, default=_format_setting)
+        if isinstance(value, dict | list)
+        else _format_setting(value)
         for name, value in settings.model_dump(exclude_none=True).items()
     }
 

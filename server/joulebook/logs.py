@@ -22,6 +22,9 @@ def configure_logging() -> None:
 
 def create_log_record(*args: Any, **kwargs: Any) -> logging.LogRecord:
     record = logging.LogRecord(*args, **kwargs)
+    # psycopg passes an error that it ignores as an argument.
+    if isinstance(record.args, tuple):
+        record.args = tuple(describe_error(arg) if isinstance(arg, psycopg.Error) else arg for arg in record.args)
     if record.exc_info and (error := record.exc_info[1]):
         record.exc_info, record.exc_text = None, format_traceback(error)
         # Celery repeats the exception's repr in its message.

@@ -34,7 +34,8 @@ def init_celery(app: Flask, settings: Settings) -> None:
 
     celery = Celery(app.name, task_cls=AppContextTask, broker=settings.redis_url)
     celery.conf.update(
-        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:celery:"},
+        # A lost task loses no work, and with ack_emulation a worker can crash when Redis stops during an ack.
+        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:celery:", "ack_emulation": False},
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,

@@ -8,8 +8,10 @@ from dev.databases import create_scratch_database
 from dev.fake_tesla.app import create_fake_tesla_app
 from dev.fake_tesla.state import FakeTeslaStore
 from dev.settings import DevSettings
+from dev.waiting import wait_until
 from joulebook.app import create_services
 from joulebook.database import build_engine_url, db
+from tests.faults.database_faults import try_delete_users
 from tests.faults.deployment import NAMESPACE, Deployment
 from tests.faults.recording import Recording, get_scenario_start
 
@@ -56,10 +58,11 @@ def database_app(shared_deployment):
 
 @pytest.fixture
 def deployment(shared_deployment, database_app):
-    """The running production processes. Tests share them and their database, so each creates its own users."""
+    """The running production processes. A test's users are deleted after it, so that no retry reaches the next test."""
     shared_deployment.start_stopped_processes()
     with database_app.app_context():
         yield shared_deployment
+    wait_until(lambda: try_delete_users(shared_deployment.database_url), "the users to be deleted")
     # pytest shows this when the test has failed.
     print(shared_deployment.read_logs()[-20_000:])  # noqa: T201
 
@@ -67,7 +70,12 @@ def deployment(shared_deployment, database_app):
 @pytest.fixture
 def create_recording(deployment):
     start_at = get_scenario_start()
-    return lambda: Recording(deployment, start_at).wait_for_recompute()
+    return lambda: Recording(deployment, start_at)
+
+
+@pytest.fixture
+def recording(create_recording):
+    return create_recording()
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from contextlib import contextmanager
 
 import psycopg
 
-from tests.faults.processes import wait_until
+from dev.waiting import wait_until
 
 CREATE_FAILING_FUNCTION = """
     CREATE OR REPLACE FUNCTION reject_row() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -55,3 +55,13 @@ def reject_rows(database_url, event, table_name, condition):
             yield
         finally:
             connection.execute(f"DROP TRIGGER reject_row ON {table_name}")
+
+
+def try_delete_users(database_url):
+    """Return False when the deletion lost a deadlock with a running worker."""
+    try:
+        with psycopg.connect(database_url) as connection:
+            connection.execute("DELETE FROM users")
+    except psycopg.errors.DeadlockDetected:
+        return False
+    return True

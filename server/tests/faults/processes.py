@@ -1,30 +1,18 @@
-"""Child processes on loopback, and polling for their effects."""
+"""Child processes that log to a file and can be signaled and restarted."""
 
 import os
-import signal
 import socket
 import subprocess
-import time
-from contextlib import suppress
 
-import pytest
+from dev.ports import LOOPBACK_HOST
+from dev.processes import kill_process_group
 
-LOOPBACK_HOST = "127.0.0.1"
 WAIT_TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.1
 
 
 def find_free_port():
     with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         return listener.getsockname()[1]
-
-
-def wait_until(condition, description):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not condition():
-        if time.monotonic() > deadline:
-            pytest.fail(f"Timed out after {WAIT_TIMEOUT_SECONDS} s waiting for {description}")
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 class ChildProcess:
@@ -60,10 +48,8 @@ class ChildProcess:
         return self._process.wait(WAIT_TIMEOUT_SECONDS)
 
     def kill(self):
-        if self.is_running:
-            with suppress(ProcessLookupError):
-                self.send_signal(signal.SIGKILL)
-            self.wait_for_exit()
+        if self._process:
+            kill_process_group(self._process)
 
     def read_log(self):
         return self.log_path.read_text() if self.log_path.exists() else ""

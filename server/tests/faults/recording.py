@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 
 from dev.simulator import CarSimulator
 from dev.tariffs import SAMPLE_TARIFFS
+from dev.waiting import wait_until
 from joulebook.alerts.models import AlertEvent
 from joulebook.battery.models import CapacityEstimate
 from joulebook.charges.models import ChargeSession
@@ -14,10 +15,9 @@ from joulebook.recompute.models import RecomputeRequest
 from joulebook.telemetry.models import PendingRange, TelemetryRecord
 from joulebook.trips.models import Trip
 from tests.factories import create_car, create_token, create_user
-from tests.faults.processes import wait_until
 from tests.folding import encode_messages
 
-# The scenario takes 33 min. Its alerts must be under an hour old by the system clock, which the processes use.
+# The scenario takes under 30 min. Its alerts must be under an hour old by the system clock, which the processes use.
 SCENARIO_AGE = timedelta(minutes=35)
 ID_COLUMN_NAMES = {"id", "car_id", "session_id"}
 COMPARED_COLUMNS = {
@@ -49,10 +49,10 @@ class Recording:
     def __init__(self, deployment, start_at):
         self.deployment = deployment
         self.user = create_user()
-        self.car = create_car(self.user)
         self.token = create_token(self.user)
         self.published_times = set()
         self.save_tariffs(SAMPLE_TARIFFS)
+        self.car = create_car(self.user)
 
         simulator = CarSimulator(vin=self.car.vin, start_at=start_at, soc_pct=35)
         simulator.drive(km=2).park().charge(to_soc=70, is_dc=True).park(minutes=1).unplug()
@@ -63,12 +63,14 @@ class Recording:
     def save_tariffs(self, tariffs):
         body = {"tariffs": [tariff.model_dump(mode="json", exclude_unset=True) for tariff in tariffs]}
         self.deployment.send_request("PUT", "/tariffs", self.token, json=body).raise_for_status()
-        return self
 
     def publish_records(self, records=None):
         records = records or self.first_records + self.last_records
         self.published_times |= {record["createdAt"] for record in records}
-        self.deployment.kafka.publish_messages(self.car.vin, encode_messages(records))
+        return self.publish_payloads(encode_messages(records))
+
+    def publish_payloads(self, payloads):
+        self.deployment.kafka.produce_messages((self.car.vin, payload) for payload in payloads)
         return self
 
     def wait_for_storage(self):
@@ -78,9 +80,6 @@ class Recording:
     def wait_for_processing(self):
         self.wait_for_storage()
         wait_until(lambda: not self._count_rows(PendingRange), "the records to be processed")
-        return self.wait_for_recompute()
-
-    def wait_for_recompute(self):
         wait_until(lambda: not self._count_rows(RecomputeRequest), "the recompute to finish")
         return self
 

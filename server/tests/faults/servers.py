@@ -5,12 +5,13 @@ import os
 from threading import Event, Thread
 
 from aiosmtpd.controller import Controller
-from confluent_kafka import Producer
 from redis import Redis, RedisError
 from werkzeug.serving import make_server
 
 from dev.mail_sink import MailSink
-from tests.faults.processes import LOOPBACK_HOST, WAIT_TIMEOUT_SECONDS, ChildProcess, find_free_port, wait_until
+from dev.ports import LOOPBACK_HOST
+from dev.waiting import wait_until
+from tests.faults.processes import WAIT_TIMEOUT_SECONDS, ChildProcess, find_free_port
 
 
 class RedisServer(ChildProcess):
@@ -26,28 +27,18 @@ class RedisServer(ChildProcess):
         super().start()
         wait_until(self._is_ready, "redis-server to start")
 
+    def get_list_length(self, key):
+        return Redis.from_url(self.url).llen(key)
+
+    def count_subscribers(self, channel):
+        [(_, subscriber_count)] = Redis.from_url(self.url).pubsub_numsub(channel)
+        return subscriber_count
+
     def _is_ready(self):
         try:
             return Redis.from_url(self.url).ping()
         except RedisError:
             return False
-
-
-class KafkaCluster:
-    """librdkafka's mock cluster, which lives as long as its producer."""
-
-    def __init__(self, topic):
-        self._topic = topic
-        self._producer = Producer({"test.mock.num.brokers": 1, "log_level": 0})
-        # Requesting the topic's metadata creates the topic.
-        [broker] = self._producer.list_topics(topic, timeout=WAIT_TIMEOUT_SECONDS).brokers.values()
-        # The mock cluster holds a rebalance for as long as the session timeout.
-        self.url = f"kafka://{broker.host}:{broker.port}?session.timeout.ms=4000&heartbeat.interval.ms=300"
-
-    def publish_messages(self, vin, payloads):
-        for payload in payloads:
-            self._producer.produce(self._topic, payload, key=vin)
-        assert self._producer.flush(WAIT_TIMEOUT_SECONDS) == 0
 
 
 class SmtpServer(MailSink):

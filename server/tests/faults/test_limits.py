@@ -4,12 +4,13 @@ from contextlib import closing
 
 import pytest
 
+from dev.ports import LOOPBACK_HOST
 from joulebook.app import MAX_BODY_BYTES
 from joulebook.tariffs.schemas import MAX_SEASON_COUNT, MAX_WINDOW_COUNT
 from joulebook.trips.schemas import MAX_NOTE_LENGTH, MAX_TAG_COUNT, MAX_TAG_LENGTH
 from tests.factories import create_trip
 from tests.faults.deployment import SIGN_IN_ADDRESS_REQUEST_COUNT
-from tests.faults.processes import LOOPBACK_HOST, WAIT_TIMEOUT_SECONDS
+from tests.faults.processes import WAIT_TIMEOUT_SECONDS
 
 WRONG_CODE_BODY = {"email": "nobody@example.com", "code": "000000"}
 WINDOW = {"start": "00:00", "end": "00:00", "label": "offpeak", "pricePerKwh": 0.2}

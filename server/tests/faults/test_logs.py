@@ -1,14 +1,17 @@
 """Each failure is logged with its type, and without the user data that the exception quotes."""
 
+import logging
 import re
 
 import pytest
+from psycopg.errors import UniqueViolation
 from sqlalchemy import update
 
+from dev.waiting import wait_until
 from joulebook.database import db
+from joulebook.logs import create_log_record
 from joulebook.trips.models import Trip
 from tests.faults.database_faults import reject_rows
-from tests.faults.processes import wait_until
 
 # Every test email is at example.com, and every test position is near 48.1, 11.5.
 PRIVATE_DATA_PATTERN = re.compile(r"\w+@example\.com|(?<![\d:.])(?:48\.[01]|11\.[45])\d*(?![\d.])")
@@ -35,9 +38,12 @@ def logs(deployment):
     return {name: LogReader(process) for name, process in deployment.processes.items()}
 
 
-@pytest.fixture
-def recording(create_recording):
-    return create_recording()
+def test_database_error_as_log_argument_loses_its_message():
+    error = UniqueViolation("Key (email)=(owner@example.com) already exists")
+
+    record = create_log_record("psycopg", logging.WARNING, __file__, 1, "error ignored: %s", (error,), None)
+
+    assert record.getMessage() == "error ignored: psycopg.errors.UniqueViolation (SQLSTATE 23505, constraint None)"
 
 
 def test_sign_in_logs_no_email_code_or_token(deployment, client_address, monkeypatch):
@@ -72,8 +78,7 @@ def test_gunicorn_logs_failed_export_without_exception_text(deployment, logs, re
     query = {"carId": recording.car.id, "format": "gpx"}
     deployment.send_request("GET", "/trips/export", recording.token, params=query, stream=True)
 
-    last_line = logs["api"].wait_for_text("Traceback").splitlines()[-1]
-    assert re.fullmatch(r"[\w.]+", last_line)
+    assert "zlib.error\n" in logs["api"].wait_for_text("zlib.error")
 
 
 def test_worker_logs_failed_car_without_row(deployment, logs, recording):

@@ -10,10 +10,10 @@ import pytest
 from sqlalchemy import text
 
 from dev.fake_tesla.links import attach_link
+from dev.waiting import wait_until
 from joulebook.database import db
 from joulebook.tesla.models import CarLink
 from tests.factories import create_car, create_token, create_user
-from tests.faults.processes import wait_until
 from tests.faults.recording import query_value
 
 COUNT_IDLE_TRANSACTIONS = text(
@@ -32,6 +32,7 @@ def stop_server(server):
 
 @contextmanager
 def stall_responses(server):
+    server.stalled_paths.clear()
     server.responses_enabled.clear()
     try:
         yield

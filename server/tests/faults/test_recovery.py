@@ -1,27 +1,24 @@
 """After each fault, a car's logbook equals that of a car that sent the same records undisturbed."""
 
-import json
-
 import pytest
+import socketio
 from sqlalchemy import update
 
 from dev.tariffs import SAMPLE_TARIFFS
+from dev.waiting import wait_until
 from joulebook.alerts.models import AlertEvent
 from joulebook.database import db
 from joulebook.telemetry.models import CarLogbook
 from tests.faults.database_faults import lock_table, reject_rows
-from tests.faults.processes import wait_until
+from tests.faults.deployment import NAMESPACE
+from tests.faults.processes import WAIT_TIMEOUT_SECONDS
 from tests.faults.recording import count_rows
+from tests.folding import encode_messages
 
 
 @pytest.fixture
 def expected_logbook(create_recording):
     return create_recording().publish_records().wait_for_processing().load_logbook()
-
-
-@pytest.fixture
-def recording(create_recording, expected_logbook):
-    return create_recording()
 
 
 def block_consumer(deployment):
@@ -76,7 +73,11 @@ def test_redelivered_records_change_nothing(recording, expected_logbook):
 
 
 def test_redis_restart_loses_nothing_and_needs_no_process_restart(deployment, recording, expected_logbook):
-    deployment.redis.kill()
+    # With both pool processes blocked and tasks queuing up, the worker holds prefetched tasks when Redis stops.
+    with lock_table(deployment.database_url, "car_logbooks", "ACCESS EXCLUSIVE") as lock:
+        lock.wait_for_blocked_sessions(2)
+        wait_until(lambda: deployment.redis.get_list_length(f"{NAMESPACE}:celery:celery") > 1, "tasks to queue up")
+        deployment.redis.kill()
     try:
         recording.publish_records().wait_for_storage()
     finally:
@@ -92,6 +93,24 @@ def test_redis_restart_loses_nothing_and_needs_no_process_restart(deployment, re
 
     assert recording.load_logbook() == expected_logbook
     assert deployment.is_healthy()
+
+
+def test_connected_device_gets_live_updates_after_redis_restart(deployment, recording, request):
+    snapshots = []
+    socket = socketio.Client(reconnection=False, handle_sigint=False, request_timeout=WAIT_TIMEOUT_SECONDS)
+    socket.on("snapshot", snapshots.append)
+    auth = {"token": recording.token}
+    socket.connect(deployment.api_url, auth=auth, transports=["websocket"], wait_timeout=WAIT_TIMEOUT_SECONDS)
+    request.addfinalizer(socket.disconnect)
+
+    deployment.redis.kill()
+    deployment.redis.start()
+    # An event that is emitted before the API has subscribed again is lost.
+    wait_until(lambda: deployment.redis.count_subscribers(f"{NAMESPACE}:socketio"), "the API to subscribe again")
+    recording.publish_records()
+    wait_until(lambda: snapshots, "a snapshot event")
+
+    assert snapshots[0]["carId"] == str(recording.car.id)
 
 
 @pytest.mark.parametrize("block_process", [block_consumer, block_worker])
@@ -132,7 +151,7 @@ def test_failing_car_holds_up_no_other_and_recovers(deployment, create_recording
     assert recording.wait_for_processing().load_logbook() == expected_logbook
 
 
-def test_malformed_messages_do_not_stop_consumer(deployment, recording, expected_logbook):
+def test_malformed_messages_do_not_stop_consumer(recording, expected_logbook):
     unstorable_values = [
         {"key": "VehicleName", "value": {"stringValue": "\x00"}},
         {"key": "Odometer", "value": {"doubleValue": "NaN"}},
@@ -140,7 +159,7 @@ def test_malformed_messages_do_not_stop_consumer(deployment, recording, expected
     unstorable_record = recording.first_records[0] | {"data": unstorable_values}
     recording.publish_records(recording.first_records)
 
-    deployment.kafka.publish_messages(recording.car.vin, [b"", b"\xff", b" " * 70_000, json.dumps(unstorable_record)])
+    recording.publish_payloads([b"", b"\xff", b" " * 70_000, *encode_messages([unstorable_record])])
     recording.publish_records(recording.last_records)
 
     assert recording.wait_for_processing().load_logbook() == expected_logbook

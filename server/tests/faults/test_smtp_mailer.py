@@ -1,8 +1,8 @@
 import pytest
 from pydantic import AnyUrl
 
+from dev.ports import LOOPBACK_HOST
 from joulebook.mail import MailError, SmtpMailer
-from tests.faults.processes import LOOPBACK_HOST
 from tests.faults.servers import SmtpServer
 
 RECIPIENT = "owner@example.com"

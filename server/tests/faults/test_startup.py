@@ -44,8 +44,8 @@ def test_missing_secret_refuses_to_start(deployment, request, name, variable):
     assert f"{variable.lower().removeprefix('tesla_')}\n  Field required" in process.read_log()
 
 
-def test_consumer_exits_cleanly_on_sigterm(deployment, create_recording):
-    create_recording().publish_records().wait_for_storage()
+def test_consumer_exits_cleanly_on_sigterm(deployment, recording):
+    recording.publish_records().wait_for_storage()
 
     deployment.processes["consumer"].send_signal(signal.SIGTERM)
 
