@@ -2,6 +2,13 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.joulebook';
 
+const { EAS_BUILD_PLATFORM, GOOGLE_MAPS_ANDROID_API_KEY } = process.env;
+
+// Without a key, Google Maps crashes the app when the first map opens.
+if (EAS_BUILD_PLATFORM === 'android' && !GOOGLE_MAPS_ANDROID_API_KEY) {
+  throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android build');
+}
+
 const config: ExpoConfig = {
   name: 'Joulebook',
   slug: 'joulebook',
@@ -14,12 +21,27 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     useCocoaPods: true,
+    // App Store Connect requires a reason for UserDefaults. 1C8F.1 is data shared within an App Group.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
     // The offline copy holds routes and the home position.
     allowBackup: false,
+    // Expo's template requests these. Exports go through the share sheet, which needs no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -48,7 +70,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: '#7C3AED', enableRemoteNotifications: false },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
 };
 

@@ -4,6 +4,7 @@ from xml.etree import ElementTree
 import pytest
 
 ANDROID = "{http://schemas.android.com/apk/res/android}"
+TOOLS = "{http://schemas.android.com/tools}"
 CAPABILITY = "actions.intent.OPEN_APP_FEATURE"
 
 
@@ -33,6 +34,17 @@ def test_main_activity_declares_the_shortcuts_and_opens_their_links(manifest):
         "@xml/shortcuts"
     ]
     assert "joulebook" in list_attributes(activity, "intent-filter/data", "scheme")
+
+
+def test_manifest_requests_only_the_permissions_in_use(manifest):
+    permissions = [element for element in manifest.findall("uses-permission") if element.get(TOOLS + "node") is None]
+
+    assert {permission.get(ANDROID + "name").removeprefix("android.permission.") for permission in permissions} == {
+        "ACCESS_COARSE_LOCATION",
+        "ACCESS_FINE_LOCATION",
+        "INTERNET",
+        "VIBRATE",
+    }
 
 
 def test_each_topic_has_a_launcher_shortcut(shortcuts, topic_texts):

@@ -54,6 +54,16 @@ def test_app_declares_live_activities_and_the_background_task(info_plist):
     assert info_plist["BGTaskSchedulerPermittedIdentifiers"]
 
 
+def test_privacy_manifest_gives_the_app_group_reason_for_user_defaults(ios_directory):
+    manifest = plistlib.loads((ios_directory / "Joulebook/PrivacyInfo.xcprivacy").read_bytes())
+    reasons_by_type = {
+        entry["NSPrivacyAccessedAPIType"]: entry["NSPrivacyAccessedAPITypeReasons"]
+        for entry in manifest["NSPrivacyAccessedAPITypes"]
+    }
+
+    assert "1C8F.1" in reasons_by_type["NSPrivacyAccessedAPICategoryUserDefaults"]
+
+
 def test_app_opens_its_links(info_plist):
     assert any("joulebook" in url_type["CFBundleURLSchemes"] for url_type in info_plist["CFBundleURLTypes"])
 

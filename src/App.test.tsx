@@ -4,10 +4,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getSessionToken } from '@/services/sessionToken';
+import { setNoteDraft } from '@/store/noteDrafts';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { createMemoryApi } from '@dev/api';
 import { addAccountRoutes } from '@dev/api/fixtures/account';
 import { TEST_CODE, TEST_TOKEN } from '@dev/api/fixtures/auth';
+import { TEST_TRIP_ID } from '@dev/api/fixtures/trips';
 import { FakeNetwork } from '@dev/standIns/FakeNetwork';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -60,6 +62,18 @@ describe('session', () => {
 
     expect(await screen.findByText('Written down.')).toBeOnTheScreen();
     expect(await getSessionToken(services)).toBeNull();
+  });
+
+  test('signing out warns of a note that has not been sent', async () => {
+    const api = createMemoryApi();
+    setNoteDraft(TEST_TRIP_ID, 'Picnic');
+    api.fail('patch', '/trips/{trip_id}', 503);
+    await renderApp({ api });
+
+    await userEvent.press(await findTab('Settings'));
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+    expect(await screen.findByText(/A trip note hasn’t been sent yet/)).toBeOnTheScreen();
   });
 
   test('Retry opens the tabs after the account failed to load', async () => {
@@ -138,4 +152,16 @@ test('a deep link opens its tab and selects its car', async () => {
 
   expect(await findTab('Trips')).toBeSelected();
   expect(useSelectedCarStore.getState().carId).toBe('car-2');
+});
+
+test.each([
+  ['Car', 'light'],
+  ['Trips', 'dark'],
+])('in the light theme, the native screen of the %s tab sets a %s status bar', async (tabName, expected) => {
+  await renderApp();
+
+  await userEvent.press(await findTab(tabName));
+
+  const nativeScreens = screen.container.queryAll(({ props }) => props.statusBarStyle !== undefined);
+  expect(nativeScreens.map(({ props }) => props.statusBarStyle)).toEqual([expected]);
 });

@@ -9,6 +9,8 @@ import { useSelectedCarStore } from '@/store/selectedCar';
 import { useSessionStore } from '@/store/session';
 import { useThemeStore } from '@/store/theme';
 
+import './libraryWarnings';
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {

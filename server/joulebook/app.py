@@ -84,6 +84,12 @@ class JoulebookApp(OpenAPI):
         return Response(status=204) if rv is None else super().make_response(rv)
 
 
+def forbid_caching(response: Response) -> Response:
+    """Without no-store, a phone's HTTP cache keeps responses, and on iOS the bearer token, on disk after sign-out."""
+    response.cache_control.no_store = True
+    return response
+
+
 def create_services(settings: Settings) -> Services:
     """Return the production services."""
     return Services(
@@ -109,6 +115,7 @@ def create_api() -> JoulebookApp:
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     register_error_handlers(app)
+    app.after_request(forbid_caching)
     return app
 
 

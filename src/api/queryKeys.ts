@@ -15,4 +15,6 @@ export const queryKeys = {
   logbooks: ['logbook'],
   /** Append a query's own parameters to this prefix, which live updates invalidate. */
   logbook: (carId: string | undefined, topic: LogbookTopic) => ['logbook', carId, topic],
+  /** Outside the prefix that live updates invalidate, but inside `logbooks`. */
+  olderPages: (carId: string) => ['logbook', carId, 'olderPages'],
 } as const;

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
+
+import { useTheme } from '@/theme';
 
 const useDarkScreenCount = create(() => 0);
 
@@ -10,8 +11,14 @@ export function useHasDarkTopEdge(): boolean {
   return useDarkScreenCount() > 0;
 }
 
+/** The color of the status bar's text over the focused screen. */
+export function useStatusBarStyle(): 'light' | 'dark' {
+  const { isDark } = useTheme();
+  return useHasDarkTopEdge() || isDark ? 'light' : 'dark';
+}
+
 /** Marks its screen as having a dark top edge, and makes the status bar text light while that screen is focused. */
-export function LightStatusBar(): ReactElement | null {
+export function LightStatusBar(): null {
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -20,5 +27,5 @@ export function LightStatusBar(): ReactElement | null {
     return () => useDarkScreenCount.setState((count) => count - 1);
   }, [isFocused]);
 
-  return isFocused ? <StatusBar style="light" /> : null;
+  return null;
 }

@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
 
-import { ToastHost } from '@/components';
+import { ToastHost, useStatusBarStyle } from '@/components';
 import { createNavigationTheme, useTheme } from '@/theme';
 
 import type { RootStackParamList } from './types';
@@ -15,10 +15,11 @@ type NavigationRootProps = Pick<
 
 export function NavigationRoot({ children, ...containerProps }: NavigationRootProps): ReactElement {
   const theme = useTheme();
+  const statusBarStyle = useStatusBarStyle();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer {...containerProps} theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <StatusBar style={statusBarStyle} />
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
       <ToastHost />
     </NavigationContainer>

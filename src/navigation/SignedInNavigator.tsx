@@ -9,7 +9,7 @@ import { useServices } from '@/services';
 
 import { gates } from './gates';
 import { type DetailScreen, detailScreens } from './screens';
-import { Stack, stackScreenOptions } from './stack';
+import { Stack, useStackScreenOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 import type { DetailParamList } from './types';
 
@@ -21,6 +21,7 @@ export function SignedInNavigator(): ReactElement {
   // Unlike useAccount, this observer refetches the offline copy's account at launch.
   const account = useQuery(getAccountQueryOptions(useServices().api));
   const cars = useCars();
+  const screenOptions = useStackScreenOptions();
   const entitlement = useEntitlement();
 
   if (!account.data || !cars.data || !entitlement.data) {
@@ -34,7 +35,7 @@ export function SignedInNavigator(): ReactElement {
 
   const gate = gates.find(({ isRequired }) => isRequired(account.data, cars.data, entitlement.data));
   return (
-    <Stack.Navigator screenOptions={stackScreenOptions}>
+    <Stack.Navigator screenOptions={screenOptions}>
       {/* A new navigationKey closes the screens that were open above the previous gate or the tabs. */}
       <Stack.Group navigationKey={gate?.name ?? 'Tabs'}>
         {gate ? (

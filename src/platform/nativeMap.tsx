@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import NativeMapView, {
   Circle,
   Marker,
@@ -90,7 +90,7 @@ function MapView(props: MapViewProps): ReactElement {
       ))}
       {markers.map((marker, index) => (
         <Marker key={index} zIndex={index} coordinate={toLatLng(marker.position)} anchor={CENTER_ANCHOR}>
-          {marker.content}
+          <MarkerContent>{marker.content}</MarkerContent>
         </Marker>
       ))}
       {movingMarker && <MovingMarker {...movingMarker} zIndex={markers.length} />}
@@ -98,19 +98,29 @@ function MapView(props: MapViewProps): ReactElement {
   );
 }
 
+/** Google Maps sizes a marker by its first native child, and React Native removes views that only lay out others. */
+function MarkerContent({ children }: PropsWithChildren): ReactElement {
+  return <View collapsable={false}>{children}</View>;
+}
+
 type MovingMarkerProps = NonNullable<MapViewProps['movingMarker']> & { zIndex: number };
 
 function MovingMarker({ position, content, zIndex }: MovingMarkerProps): ReactElement {
   const markerRef = useRef<NativeMarker>(null);
   const [initialCoordinate] = useState(() => toLatLng(position.get()));
-  const moveMarker = (point: GeoPoint) => markerRef.current?.setCoordinates(toLatLng(point));
+
+  const moveMarker = (point: GeoPoint): void => {
+    markerRef.current?.setCoordinates(toLatLng(point));
+    // Google Maps shows a bitmap of `content`, which a change of opacity or rotation does not refresh.
+    markerRef.current?.redraw();
+  };
   useAnimatedReaction(
     () => position.get(),
     (point) => scheduleOnRN(moveMarker, point),
   );
   return (
     <Marker ref={markerRef} zIndex={zIndex} coordinate={initialCoordinate} anchor={CENTER_ANCHOR}>
-      {content}
+      <MarkerContent>{content}</MarkerContent>
     </Marker>
   );
 }

@@ -1,6 +1,7 @@
 import { offlineCopyOptions } from '@/api/offlineCopy';
 import { clearAlerts } from '@/push/delivery';
 import { useConnectionStore } from '@/store/connection';
+import { useAutoStartStore } from '@/store/liveActivityAutoStart';
 import { clearNoteDrafts } from '@/store/noteDrafts';
 import { useSelectedCarStore } from '@/store/selectedCar';
 import { useSessionStore } from '@/store/session';
@@ -36,6 +37,7 @@ export async function clearSession(services: Services, status: 'signedOut' | 'ex
   services.files.clearSharedFiles();
   // After an expired session, unsent notes wait for the next sign-in.
   if (status === 'signedOut') clearNoteDrafts();
+  useAutoStartStore.setState({ chargeIds: [] });
   useSelectedCarStore.setState({ carId: null });
   useConnectionStore.setState({ lastSyncedAt: null });
   await Promise.all([

@@ -12,6 +12,7 @@ export const layout = {
   minTouchTarget: 44,
   headerHeight: 56,
   tabletBreakpoint: 900,
+  tabletMinHeight: 500,
   maxContentWidth: 680,
 } as const;
 

@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { layout } from './layout';
 
-/** True when the window is wide enough for two panes; false on a tablet in a narrow split view. */
+/** True when the window fits two panes; false in a narrow split view, and on a large phone in landscape. */
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= layout.tabletBreakpoint;
+  const { width, height } = useWindowDimensions();
+  return width >= layout.tabletBreakpoint && height >= layout.tabletMinHeight;
 }

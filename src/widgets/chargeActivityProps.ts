@@ -33,6 +33,7 @@ export function buildChargeActivityProps(
   return {
     sessionId,
     url: `${APP_URL}charges/${sessionId}`,
+    logoUri: '',
     isActive,
     isStale: isActive && now.getTime() >= updateTime.staleTimestamp,
     title: i18n.t(`widgets:activity.title.${titleKey}`, { name: car.name }),

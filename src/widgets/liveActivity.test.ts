@@ -1,6 +1,6 @@
 import { buildCarCheck, buildLatestCharge } from '@dev/api/fixtures/checks';
 import { TEST_NOW } from '@dev/api/fixtures/time';
-import { createSurfaceServices, fakeSystem, getText, renderActivities } from '@dev/testing/widgets';
+import { createSurfaceServices, fakeSystem, getText, listNodes, renderActivities } from '@dev/testing/widgets';
 import { addMinutes } from 'date-fns';
 import { Platform } from 'react-native';
 
@@ -56,6 +56,24 @@ it('shows the level in each compact presentation', async () => {
 
   expect(texts).toEqual(sectionNames.map(() => expect.stringContaining('68')));
 });
+
+if (Platform.OS === 'ios') {
+  it('shows the logo', async () => {
+    await startActivity();
+
+    const imageUris = listNodes(renderActivities()[0]?.banner).flatMap(({ props }) => props.uiImage ?? []);
+
+    expect(imageUris).toEqual([expect.stringMatching(/logo\.png$/)]);
+  });
+
+  it('marks the charge limit on its bar', async () => {
+    await startActivity();
+
+    const marker = listNodes(renderActivities()[0]?.banner).find(({ type }) => type === 'RectangleView');
+
+    expect(JSON.stringify(marker)).toContain('"endPoint":{"x":0.8,');
+  });
+}
 
 it('marks a missing cost and finish time', async () => {
   await startActivity({ costAmount: null, etaAt: null });

@@ -76,6 +76,8 @@ export interface CarWidgetConfiguration {
 export interface ChargeActivityProps {
   sessionId: string;
   url: string;
+  /** Set by the iOS adapter, which copies the logo to the App Group. */
+  logoUri: string;
   isActive: boolean;
   /** Only Android reads it; iOS derives the stale state from `updateTime.staleTimestamp`. */
   isStale: boolean;

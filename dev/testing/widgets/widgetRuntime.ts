@@ -18,7 +18,7 @@ const PROJECT_ROOT = path.resolve(__dirname, '../../..');
 const RENDERED_VIEW_TYPES = Platform.select({
   android: ['Column', 'Row', 'Spacer', 'Text', 'LinearProgressIndicator'],
   default: [
-    ...['HStack', 'VStack', 'ZStack', 'Spacer', 'Text', 'Image', 'Rectangle', 'Progress', 'Gauge', 'Slot'],
+    ...['HStack', 'VStack', 'ZStack', 'Spacer', 'Text', 'Image', 'Rectangle', 'Progress', 'Gauge'],
     'AccessoryWidgetBackground',
   ],
 }).map((name) => `${name}View`);

@@ -12,6 +12,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/services';
 
+import { fetchListPage, invalidateTopic } from '../pagination';
 import { queryKeys } from '../queryKeys';
 import type { Charge, ChargeCostUpdate, ChargeDetail, ChargeList, LiveCharge } from './api';
 
@@ -33,13 +34,21 @@ export function useActiveCharge(carId: string): LiveCharge | null | undefined {
 }
 
 export function useCharges(carId: string): ChargesQuery {
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   return useInfiniteQuery({
     queryKey: chargeKeys.list(carId),
-    queryFn: ({ pageParam }) => api.charges.listCharges({ carId, cursor: pageParam ?? undefined }),
+    queryFn: ({ pageParam: cursor }) =>
+      fetchListPage(queryClient, { carId, topic: 'charges', cursor }, () =>
+        api.charges.listCharges({ carId, cursor: cursor ?? undefined }),
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
+}
+
+export function useRefreshCharges(carId: string): () => Promise<void> {
+  const { queryClient } = useServices();
+  return () => invalidateTopic(queryClient, carId, 'charges');
 }
 
 function findCachedCharge(queryClient: QueryClient, carId: string, chargeId: string): Charge | undefined {

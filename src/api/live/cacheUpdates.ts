@@ -17,6 +17,8 @@ export function subscribeCacheToLiveEvents(live: LiveConnection, queryClient: Qu
       void queryClient.cancelQueries({ queryKey }).then(() => queryClient.setQueryData(queryKey, snapshot));
     }),
     live.subscribe('logbook', ({ carId, changed }) => {
+      // The server reports `capacity` after a recompute, which can change the cost of any trip or session.
+      if (changed.includes('capacity')) void queryClient.invalidateQueries({ queryKey: queryKeys.olderPages(carId) });
       for (const topic of [...changed, 'insights' as const]) {
         void queryClient.invalidateQueries({ queryKey: queryKeys.logbook(carId, topic) });
       }

@@ -11,8 +11,6 @@ export const tripKeys = {
   count: (carId: string, filter: TripFilter) => [...queryKeys.logbook(carId, 'trips'), 'count', filter],
   tags: (carId: string) => [...queryKeys.logbook(carId, 'trips'), 'tags'],
   detail: (carId: string, tripId: string) => [...queryKeys.logbook(carId, 'trips'), 'detail', tripId],
-  /** Outside the prefix that live updates invalidate, but inside the one that every other change does. */
-  olderPages: (carId: string) => [...queryKeys.logbooks, carId, 'olderTripPages'],
 };
 
 export function findCachedTrip(queryClient: QueryClient, carId: string, tripId: string): TripSummary | undefined {
@@ -47,13 +45,4 @@ export async function storeEditedTrip(queryClient: QueryClient, trip: TripDetail
 export function removeCachedTrip(queryClient: QueryClient, carId: string, tripId: string): void {
   queryClient.removeQueries({ queryKey: tripKeys.detail(carId, tripId) });
   updateCachedLists(queryClient, carId, (items) => items.filter((item) => item.id !== tripId));
-}
-
-export function invalidateTrips(
-  queryClient: QueryClient,
-  carId: string,
-  refetchType: 'active' | 'none' = 'active',
-): Promise<void> {
-  void queryClient.invalidateQueries({ queryKey: tripKeys.olderPages(carId) });
-  return queryClient.invalidateQueries({ queryKey: queryKeys.logbook(carId, 'trips'), refetchType });
 }

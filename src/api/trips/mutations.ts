@@ -2,9 +2,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '@/services';
 
+import { invalidateTopic } from '../pagination';
 import { queryKeys } from '../queryKeys';
 import type { Trip, TripDetail, TripExportFormat, TripSelection, TripUpdate } from './api';
-import { invalidateTrips, removeCachedTrip, storeEditedTrip } from './cache';
+import { removeCachedTrip, storeEditedTrip } from './cache';
 
 const EXPORT_MIME_TYPES = { csv: 'text/csv', gpx: 'application/gpx+xml' };
 
@@ -17,7 +18,7 @@ export function useUpdateTrip(): UseMutationResult<TripDetail, Error, TripUpdate
     onSuccess: async (trip, { tags }) => {
       await storeEditedTrip(queryClient, trip);
       // Only tags change which trips match a filter.
-      void invalidateTrips(queryClient, trip.carId, tags ? 'active' : 'none');
+      void invalidateTopic(queryClient, trip.carId, 'trips', tags ? 'active' : 'none');
     },
   });
 }
@@ -30,7 +31,7 @@ export function useDeleteTrip(onDeleted: () => void): UseMutationResult<void, Er
     onSuccess: (_, { id, carId }) => {
       onDeleted();
       removeCachedTrip(queryClient, carId, id);
-      void invalidateTrips(queryClient, carId);
+      void invalidateTopic(queryClient, carId, 'trips');
       void queryClient.invalidateQueries({ queryKey: queryKeys.logbook(carId, 'insights') });
     },
   });

@@ -1,46 +1,24 @@
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useServices, type Services } from '@/services';
+import { useServices } from '@/services';
 
-import type { Snapshot } from '../cars/api';
-import { queryKeys } from '../queryKeys';
-import type { Trip, TripCount, TripDetail, TripFilter, TripPage } from './api';
-import { findCachedTrip, invalidateTrips, tripKeys, type TripPages } from './cache';
-
-const OLDER_PAGE_STALE_TIME_MS = 5 * 60_000;
+import { fetchListPage, invalidateTopic } from '../pagination';
+import type { Trip, TripCount, TripDetail, TripFilter } from './api';
+import { findCachedTrip, tripKeys, type TripPages } from './cache';
 
 export function isFilterActive(filter: TripFilter): boolean {
   return Object.values(filter).some((value) => value !== undefined);
 }
 
-/**
- * An infinite query refetches every loaded page, and a drive invalidates it every few seconds. So while the car
- * drives, the pages after the first are reused, and a live update costs one request at any scroll depth.
- */
-function fetchTripPage(
-  { api, queryClient }: Services,
-  carId: string,
-  filter: TripFilter,
-  cursor: string | null,
-): Promise<TripPage> {
-  const queryFn = () => api.trips.listTrips(carId, filter, cursor);
-  if (cursor === null) return queryFn();
-
-  const isDriving = queryClient.getQueryData<Snapshot>(queryKeys.snapshot(carId))?.state === 'driving';
-  return queryClient.fetchQuery({
-    queryKey: [...tripKeys.olderPages(carId), filter, cursor],
-    queryFn,
-    staleTime: isDriving ? OLDER_PAGE_STALE_TIME_MS : 0,
-    meta: { persist: false },
-  });
-}
-
 export function useTrips(carId: string, filter: TripFilter): UseInfiniteQueryResult<TripPages> {
-  const services = useServices();
+  const { api, queryClient } = useServices();
   return useInfiniteQuery({
     queryKey: tripKeys.list(carId, filter),
-    queryFn: ({ pageParam }) => fetchTripPage(services, carId, filter, pageParam),
+    queryFn: ({ pageParam: cursor }) =>
+      fetchListPage(queryClient, { carId, topic: 'trips', filter, cursor }, () =>
+        api.trips.listTrips(carId, filter, cursor),
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { persist: !isFilterActive(filter) },
@@ -49,7 +27,7 @@ export function useTrips(carId: string, filter: TripFilter): UseInfiniteQueryRes
 
 export function useRefreshTrips(carId: string): () => Promise<void> {
   const { queryClient } = useServices();
-  return () => invalidateTrips(queryClient, carId);
+  return () => invalidateTopic(queryClient, carId, 'trips');
 }
 
 export function useTripCount(carId: string, filter: TripFilter, isEnabled = true): UseQueryResult<TripCount> {

@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/api/auth/hooks';
-import { ConfirmSheet, MenuGroup, MenuRow } from '@/components';
+import { ConfirmSheet, MenuGroup, MenuRow, UnsentNotesBanner } from '@/components';
 
 /** Sign-out and deletion, under the rows in `children`. */
 export function AccountMenuGroup({ children }: PropsWithChildren): ReactElement {
@@ -38,7 +38,9 @@ export function AccountMenuGroup({ children }: PropsWithChildren): ReactElement 
         loading={signOut.isPending}
         onConfirm={() => signOut.mutate()}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <UnsentNotesBanner />
+      </ConfirmSheet>
     </>
   );
 }

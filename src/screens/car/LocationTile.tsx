@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, FreshnessLabel, StatusTile, Text } from '@/components';
 import { LocationMap } from '@/components/maps';
+import type { GeoPoint } from '@/platform/map';
 import { layout, spacing } from '@/theme';
 
 import type { TileProps } from './types';
@@ -29,11 +30,7 @@ export function LocationTile({ carName, snapshot, source }: TileProps & { carNam
 
   return (
     <Card padded={false} style={styles.tile}>
-      <LocationMap
-        position={{ lat, lon }}
-        accessibilityLabel={t('location.map', { name: carName })}
-        style={styles.map}
-      />
+      <CarMap carName={carName} lat={lat} lon={lon} />
       <View style={styles.footer}>
         <View accessible style={styles.address}>
           <Text variant="titleMedium">{address ?? t('location.title')}</Text>
@@ -46,6 +43,14 @@ export function LocationTile({ carName, snapshot, source }: TileProps & { carNam
     </Card>
   );
 }
+
+/** Memoized, so that a live update reaches the native map only when the car has moved. */
+const CarMap = memo(function CarMap({ carName, ...position }: GeoPoint & { carName: string }): ReactElement {
+  const { t } = useTranslation('car');
+  return (
+    <LocationMap position={position} accessibilityLabel={t('location.map', { name: carName })} style={styles.map} />
+  );
+});
 
 /** Always with a decimal point, so that a maps app accepts the pasted text. */
 function formatCoordinates(lat: number, lon: number): string {

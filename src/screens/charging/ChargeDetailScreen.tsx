@@ -1,12 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Car } from '@/api/cars/api';
 import { useSelectedCar } from '@/api/cars/hooks';
 import { useCharge } from '@/api/charges/hooks';
 import { Screen, ScreenHeader } from '@/components';
+import { useSelectCar } from '@/hooks/useSelectCar';
 import type { RootScreenProps } from '@/navigation/types';
-import { useSelectedCarStore } from '@/store/selectedCar';
 
 import { ChargePlaceholder } from './ChargePlaceholder';
 import { SessionDetail } from './detail/SessionDetail';
@@ -21,15 +21,9 @@ export function ChargeDetailScreen({ route, navigation }: RootScreenProps<'Charg
 
 function CarCharge({ car, chargeId, onBack }: { car: Car; chargeId: string; onBack: () => void }): ReactElement {
   const { t } = useTranslation('charging');
-  const selectCar = useSelectedCarStore((state) => state.selectCar);
   const { charge, query } = useCharge(car.id, chargeId);
-  const chargeCarId = charge?.carId;
   const refresh = (): Promise<unknown> => query.refetch();
-
-  // A link can name another car's session, whose live updates arrive under that car.
-  useEffect(() => {
-    if (chargeCarId) selectCar(chargeCarId);
-  }, [chargeCarId, selectCar]);
+  useSelectCar(charge?.carId);
 
   if (charge?.status === 'active') {
     return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CarCheck } from '@/api/checks/api';
-import { Chip, Text } from '@/components';
+import { Chip, ChipGroup, FieldTitle } from '@/components';
 import { type CheckRequest, openCheck } from '@/store/checkRequest';
 import { spacing } from '@/theme';
 
@@ -21,7 +21,7 @@ export function CheckChoices({ request, resolved, cars }: CheckChoicesProps): Re
   const { t } = useTranslation('checks');
   return (
     <>
-      <ChipGroup title={t('sheet.topics')}>
+      <TitledChipGroup title={t('sheet.topics')}>
         {TOPICS.map((topic) => (
           <Chip
             key={topic}
@@ -31,9 +31,9 @@ export function CheckChoices({ request, resolved, cars }: CheckChoicesProps): Re
             onPress={() => openCheck({ ...request, topic })}
           />
         ))}
-      </ChipGroup>
+      </TitledChipGroup>
       {(cars.length > 1 || !resolved.car) && (
-        <ChipGroup title={t('sheet.cars')}>
+        <TitledChipGroup title={t('sheet.cars')}>
           {cars.map(({ id, name }) => (
             <Chip
               key={id}
@@ -42,24 +42,21 @@ export function CheckChoices({ request, resolved, cars }: CheckChoicesProps): Re
               onPress={() => openCheck({ ...request, car: id })}
             />
           ))}
-        </ChipGroup>
+        </TitledChipGroup>
       )}
     </>
   );
 }
 
-function ChipGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+function TitledChipGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.group}>
-      <Text role="heading" variant="overline" color="textSecondary">
-        {title}
-      </Text>
-      <View style={styles.chips}>{children}</View>
+      <FieldTitle title={title} />
+      <ChipGroup>{children}</ChipGroup>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, paddingTop: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

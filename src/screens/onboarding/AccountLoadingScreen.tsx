@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useSignOut } from '@/api/auth/hooks';
-import { AppLogo, Button, EmptyState, Screen } from '@/components';
+import { AppLogo, Button, EmptyState, Screen, UnsentNotesBanner } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { spacing } from '@/theme';
 
@@ -30,12 +30,15 @@ export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenPro
   return (
     <Screen
       footer={
-        <Button
-          variant="text"
-          label={t('account.signOut')}
-          loading={signOut.isPending}
-          onPress={() => signOut.mutate()}
-        />
+        <>
+          <UnsentNotesBanner />
+          <Button
+            variant="text"
+            label={t('account.signOut')}
+            loading={signOut.isPending}
+            onPress={() => signOut.mutate()}
+          />
+        </>
       }
     >
       <EmptyState

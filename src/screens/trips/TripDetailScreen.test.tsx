@@ -2,12 +2,15 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 
 import { createMemoryApi } from '@dev/api';
 import { addAccountRoutes } from '@dev/api/fixtures/account';
+import { addCarRoutes, buildCar } from '@dev/api/fixtures/cars';
 import { addTripRoutes, buildTrip, TEST_TRIP_ID } from '@dev/api/fixtures/trips';
 import { FakeFiles } from '@dev/standIns/FakeFiles';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { fillField, pressButton } from '@dev/testing/userActions';
 
 import { getNoteDraft, setNoteDraft } from '@/store/noteDrafts';
+import { useSelectedCarStore } from '@/store/selectedCar';
 
 import { TripDetailScreen } from './TripDetailScreen';
 
@@ -19,13 +22,14 @@ async function renderTrip({ trips = [buildTrip()], api = createMemoryApi(), file
   return { ...rendered, trips };
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+test("a link to another car's trip selects that car", async () => {
+  const api = createMemoryApi();
+  addCarRoutes(api, [buildCar(), buildCar({ id: 'car-2' })]);
 
-async function enterText(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+  await renderTrip({ api, trips: [buildTrip({ carId: 'car-2' })] });
+
+  await waitFor(() => expect(useSelectedCarStore.getState().carId).toBe('car-2'));
+});
 
 describe('figures', () => {
   test.each([
@@ -156,7 +160,7 @@ describe('tags', () => {
     const { trips } = await renderTrip();
 
     await pressButton('Add tag');
-    await enterText('New tag', ' Work ');
+    await fillField('New tag', ' Work ');
     await pressButton('Add');
 
     await waitFor(() => expect(trips[0]?.tags).toEqual(['work']));
@@ -173,7 +177,7 @@ describe('tags', () => {
   test('a tag that fails to save stays typed, with the reason', async () => {
     const { api } = await renderTrip();
     await pressButton('Add tag');
-    await enterText('New tag', 'work');
+    await fillField('New tag', 'work');
     api.failAll('offline');
 
     await pressButton('Add');
@@ -186,7 +190,7 @@ describe('tags', () => {
     await renderTrip({ trips: [buildTrip({ tags: [...'abcdefghij'] })] });
 
     await pressButton('Add tag');
-    await enterText('New tag', 'work');
+    await fillField('New tag', 'work');
     await pressButton('Add');
 
     expect(await screen.findByText(/up to 10 tags/)).toBeOnTheScreen();
@@ -197,7 +201,7 @@ describe('note', () => {
   test('is saved after a pause in typing', async () => {
     const { trips } = await renderTrip();
 
-    await enterText('Note', 'Picnic');
+    await fillField('Note', 'Picnic');
 
     expect(await screen.findByText('Saved')).toBeOnTheScreen();
     expect(trips[0]?.note).toBe('Picnic');
@@ -205,7 +209,7 @@ describe('note', () => {
 
   test('is saved on leaving the screen', async () => {
     const { trips } = await renderTrip();
-    await enterText('Note', 'Picnic');
+    await fillField('Note', 'Picnic');
 
     await pressButton('Back');
 
@@ -215,7 +219,7 @@ describe('note', () => {
   test('survives a failed save and can be sent again', async () => {
     const { api, trips } = await renderTrip();
     api.fail('patch', '/trips/{trip_id}', 500);
-    await enterText('Note', 'Picnic');
+    await fillField('Note', 'Picnic');
     await screen.findByText(/Not saved yet/);
 
     api.recover();
@@ -229,7 +233,7 @@ describe('note', () => {
     await screen.findByLabelText('Note');
     api.failAll('offline');
 
-    await enterText('Note', 'Picnic');
+    await fillField('Note', 'Picnic');
 
     expect(await screen.findByText(/Kept on this device/)).toBeOnTheScreen();
     expect(getNoteDraft(TEST_TRIP_ID)).toBe('Picnic');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSelectedCar } from '@/api/cars/hooks';
 import { Screen, ScreenHeader } from '@/components';
+import { useSelectCar } from '@/hooks/useSelectCar';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { TripDetailView } from './detail/TripDetailView';
@@ -18,6 +19,7 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
 function CarTripDetail({ carId, tripId, onBack }: { carId: string; tripId: string; onBack: () => void }): ReactElement {
   const { t } = useTranslation('trips');
   const state = useTripDetail(carId, tripId);
+  useSelectCar(state.trip?.carId);
   if (state.trip) return <TripDetailView trip={state.trip} state={state} onBack={onBack} />;
   return (
     <Screen header={<ScreenHeader title={t('detail.title')} onBack={onBack} />}>

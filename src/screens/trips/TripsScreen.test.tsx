@@ -6,6 +6,7 @@ import { TEST_CAR_ID } from '@dev/api/fixtures/cars';
 import { addTripRoutes, buildTrip } from '@dev/api/fixtures/trips';
 import { FakeFiles } from '@dev/standIns/FakeFiles';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { pressButton } from '@dev/testing/userActions';
 
 import { queryKeys } from '@/api/queryKeys';
 import type { Services } from '@/services';
@@ -45,10 +46,6 @@ async function renderTrips({
 } = {}) {
   addTripRoutes(api, trips, pageSize);
   return renderScreen(<TripsScreen />, { api, adapters: { files }, routes: ['TripDetail', 'Tabs', 'Consent'] });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Does what a live `logbook` event does. */

@@ -1,13 +1,15 @@
-import { HStack, Image, ProgressView, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import { HStack, Image, ProgressView, Rectangle, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
 import {
   accessibilityHidden,
   accessibilityLabel,
   activityBackgroundTint,
   font,
   foregroundStyle,
+  frame,
   lineLimit,
   minimumScaleFactor,
   padding,
+  resizable,
   scaleEffect,
   tint,
 } from '@expo/ui/swift-ui/modifiers';
@@ -41,6 +43,12 @@ function ChargeActivity(props: ChargeActivityProps, environment: LiveActivityEnv
     : renderText(props.updateTime.label, 12, palette.secondaryText, 'medium');
   const header = (
     <HStack spacing={8}>
+      {props.logoUri !== '' && (
+        <Image
+          uiImage={props.logoUri}
+          modifiers={[resizable(), frame({ width: 20, height: 20 }), accessibilityHidden()]}
+        />
+      )}
       {renderText(props.title, 13, palette.text)}
       <Spacer />
       {updateLabel}
@@ -60,10 +68,22 @@ function ChargeActivity(props: ChargeActivityProps, environment: LiveActivityEnv
     </VStack>
   );
   const progress = (
-    <ProgressView
-      value={props.level.fraction}
-      modifiers={[tint(toneColor), scaleEffect({ x: 1, y: 1.5 }), accessibilityHidden()]}
-    />
+    <ZStack modifiers={[frame({ height: 14 }), accessibilityHidden()]}>
+      <ProgressView value={props.level.fraction} modifiers={[tint(toneColor), scaleEffect({ x: 1, y: 1.5 })]} />
+      {props.level.limitFraction > 0 && (
+        // A layout cannot measure its width, so a narrow gradient positions the limit marker.
+        <Rectangle
+          modifiers={[
+            foregroundStyle({
+              type: 'linearGradient',
+              colors: ['transparent', palette.text, palette.text, 'transparent'],
+              startPoint: { x: props.level.limitFraction - 0.008, y: 0.5 },
+              endPoint: { x: props.level.limitFraction, y: 0.5 },
+            }),
+          ]}
+        />
+      )}
+    </ZStack>
   );
   const figures = (
     <HStack spacing={8}>
@@ -77,7 +97,7 @@ function ChargeActivity(props: ChargeActivityProps, environment: LiveActivityEnv
 
   return {
     banner: (
-      <VStack spacing={8} modifiers={[padding({ all: 16 }), activityBackgroundTint(palette.background)]}>
+      <VStack spacing={6} modifiers={[padding({ all: 16 }), activityBackgroundTint(palette.background)]}>
         {header}
         <HStack alignment="bottom">
           {level}

@@ -61,19 +61,16 @@ function LockScreenWidget(props: CarWidgetProps, environment: WidgetEnvironment<
   }
 
   if (family === 'accessoryCircular') {
+    // The texts lie over the gauge, whose own label slots are shown or hidden at the system's discretion.
     return (
-      <Gauge
-        value={car.level.fraction}
-        currentValueLabel={
-          <VStack spacing={0}>
-            {isStale && <Image systemName={status.symbol} size={9} modifiers={[accessibilityLabel(status.label)]} />}
-            <Text modifiers={styleText(15, 'bold')}>{level}</Text>
-          </VStack>
-        }
-        modifiers={[gaugeStyle('circular'), opacity(isStale ? 0.7 : 1), ...rootModifiers]}
-      >
-        <Text modifiers={styleText(10, 'medium')}>{shortUpdateTime}</Text>
-      </Gauge>
+      <ZStack modifiers={[opacity(isStale ? 0.7 : 1), ...rootModifiers]}>
+        <Gauge value={car.level.fraction} modifiers={[gaugeStyle('circular')]} />
+        <VStack spacing={0} modifiers={[frame({ maxWidth: 42 })]}>
+          {isStale && <Image systemName={status.symbol} size={9} modifiers={[accessibilityLabel(status.label)]} />}
+          <Text modifiers={styleText(15, 'bold')}>{level}</Text>
+          <Text modifiers={styleText(10, 'medium')}>{shortUpdateTime}</Text>
+        </VStack>
+      </ZStack>
     );
   }
 

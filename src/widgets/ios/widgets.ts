@@ -2,8 +2,8 @@ import { i18n } from '@/i18n';
 
 import type { CarWidgetProps, WidgetCar } from '../props';
 import type { Widgets } from '../surfaces';
-import { copyCarImage } from './carImages';
 import { homeScreenWidget } from './HomeScreenWidget';
+import { copyCarImage } from './images';
 import { lockScreenWidget } from './LockScreenWidget';
 
 /** Returns `now` and each later instant at which a layout changes, which WidgetKit renders without the app. */
@@ -14,8 +14,7 @@ function listTimelineDates({ cars }: CarWidgetProps, now: Date): Date[] {
 }
 
 async function addImageUri(car: WidgetCar): Promise<WidgetCar> {
-  // The values matter more than the illustration, so a failed copy leaves it out.
-  return { ...car, imageUri: await copyCarImage(car.model).catch(() => '') };
+  return { ...car, imageUri: await copyCarImage(car.model) };
 }
 
 export const iosWidgets: Widgets = {

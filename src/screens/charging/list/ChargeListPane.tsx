@@ -5,7 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Car } from '@/api/cars/api';
 import type { ChargeMonth, ChargeSummary } from '@/api/charges/api';
-import type { ChargesQuery } from '@/api/charges/hooks';
+import { useRefreshCharges, type ChargesQuery } from '@/api/charges/hooks';
 import { CarSwitcher, IconButton, LoadError, ScreenHeader, usePullToRefresh } from '@/components';
 import { MonthList } from '@/components/lists';
 import { layout, spacing } from '@/theme';
@@ -29,7 +29,7 @@ export function ChargeListPane({ car, query, selectedChargeId, onChargePress }: 
   const { t } = useTranslation(['charging', 'tariffs']);
   const navigation = useNavigation();
   const { openPendingEditor, costSheet } = useCostEditors();
-  const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
+  const refreshControl = <RefreshControl {...usePullToRefresh(useRefreshCharges(car.id))} />;
   const { active, items = [] } = query.data?.pages[0] ?? {};
 
   const renderRow = useCallback(

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TAG_LENGTH } from '@/api/trips/api';
-import { BottomSheet, Button, TextField } from '@/components';
+import { BottomSheet, Button, ChipGroup, ChoiceChip, TextField } from '@/components';
 
-import { ChipGroup, ChoiceChip } from '../ChipGroup';
 import { toggleTag, type TripTagEditor } from './useTripTagEditor';
 
 interface TagEditorSheetProps {

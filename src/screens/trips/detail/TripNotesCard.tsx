@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Trip } from '@/api/trips/api';
-import { Card, Chip, showToast } from '@/components';
+import { Card, Chip, ChipGroup, ChoiceChip, FieldTitle, showToast } from '@/components';
 import { spacing } from '@/theme';
 
-import { ChipGroup, ChoiceChip } from '../ChipGroup';
-import { FieldTitle } from '../FieldTitle';
 import { NoteField } from './NoteField';
 import { TagEditorSheet } from './TagEditorSheet';
 import { toggleTag, useTripTagEditor } from './useTripTagEditor';

@@ -4,14 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TripFilter } from '@/api/trips/api';
 import { useTripCount, useTripTags } from '@/api/trips/hooks';
-import { BottomSheet, Button, DateField, FieldMessage, Slider, Text, Value } from '@/components';
+import {
+  BottomSheet,
+  Button,
+  ChipGroup,
+  ChoiceChip,
+  DateField,
+  FieldMessage,
+  FieldTitle,
+  Slider,
+  Text,
+  Value,
+} from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/services';
 import { spacing } from '@/theme';
 import { convertFromKm, convertToKm } from '@/utils/units';
 
-import { ChipGroup, ChoiceChip } from '../ChipGroup';
-import { FieldTitle } from '../FieldTitle';
 import { useCountOptions } from '../useCountOptions';
 import { DATE_PRESETS, getPresetRanges, isSameRange } from './dateRanges';
 

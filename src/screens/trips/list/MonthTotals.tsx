@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TripMonth } from '@/api/trips/api';
-import { HeroSurface, MonthHeader, Stat, Text, Value } from '@/components';
+import { FieldTitle, HeroSurface, MonthHeader, Stat, Text, Value } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { layout, spacing } from '@/theme';
 import { MISSING_QUANTITY } from '@/utils/formatters';
 
-import { FieldTitle } from '../FieldTitle';
 import { useCountOptions } from '../useCountOptions';
 
 interface MonthTotalsProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/components';
+import { Text } from './Text';
 
 export function FieldTitle({ title }: { title: string }): ReactElement {
   return (

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components';
 import { spacing } from '@/theme';
+
+import { Chip } from './Chip';
 
 export function ChipGroup({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.group}>{children}</View>;
