@@ -3,6 +3,7 @@
 A scenario has `user`, `car`, `tariffs`, `deliveries` (each a `receivedAt` and a Fleet Telemetry `record`) and `endAt`.
 """
 
+import gc
 import json
 import os
 from collections.abc import Sequence
@@ -34,6 +35,7 @@ from joulebook.recompute.tasks import process_recompute_requests
 from joulebook.telemetry.ingest import ingest_messages
 from joulebook.telemetry.models import CarLogbook
 from joulebook.telemetry.processor import process_due_cars
+from joulebook.telemetry.towns import load_gazetteer
 
 Json = dict[str, Any]
 
@@ -168,6 +170,9 @@ def replay_in_scratch_database(paths: Sequence[Path]) -> list[str]:
 @click.command(help=__doc__)
 @click.argument("paths", nargs=-1, required=True, type=click.Path(exists=True, dir_okay=False, path_type=Path))
 def replay_files(paths: tuple[Path, ...]) -> None:
+    # Forked processes share it.
+    load_gazetteer()
+    gc.freeze()
     # Each process has its own clock, and so its own database. Dealing by size balances their load.
     paths_by_size = sorted(set(paths), key=lambda path: path.stat().st_size)
     process_count = min(len(paths_by_size), os.cpu_count() or 1, MAX_PROCESS_COUNT)

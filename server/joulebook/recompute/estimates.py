@@ -14,7 +14,24 @@ from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.logbook.capacity import Capacity, estimate_capacity
 from joulebook.logbook.health import HEALTH_WINDOW, DatedCapacity, calculate_window_median
-from joulebook.recompute.scope import RecomputeScope, build_since_table
+from joulebook.recompute.scope import SINCE_TABLE, RecomputeScope, build_since_parameters
+
+# Each car's last estimate at or before its `since`.
+_PREVIOUS_ESTIMATE = (
+    select(CapacityEstimate.session_id)
+    .where(CapacityEstimate.car_id == SINCE_TABLE.c.car_id, CapacityEstimate.at <= SINCE_TABLE.c.since)
+    .order_by(CapacityEstimate.at.desc())
+    .limit(1)
+    .correlate(SINCE_TABLE)
+    .lateral()
+)
+SELECT_PREVIOUS_ESTIMATES = (
+    select(CapacityEstimate)
+    .select_from(SINCE_TABLE)
+    .join(_PREVIOUS_ESTIMATE, true())
+    .join(CapacityEstimate, CapacityEstimate.session_id == _PREVIOUS_ESTIMATE.c.session_id)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass
@@ -43,7 +60,7 @@ def update_capacity_estimates(scope: RecomputeScope, sessions: Sequence[ChargeSe
     consenting_since = {
         car_id: scope.since[car_id] for car_id, car in scope.cars.items() if car.user.has_diagnostics_consent
     }
-    for estimate in _load_previous_estimates(consenting_since):
+    for estimate in db.session.scalars(SELECT_PREVIOUS_ESTIMATES, build_since_parameters(consenting_since)):
         histories[estimate.car_id].estimates.append(estimate)
 
     new_estimates = [
@@ -82,40 +99,20 @@ def _append_estimate(history: CapacityHistory, window: list[DatedCapacity], esti
     history.estimates.append(estimate)
 
 
-def _load_previous_estimates(since: Mapping[UUID, datetime]) -> Sequence[CapacityEstimate]:
-    """Return each car's last estimate at or before its `since`."""
-    since_table = build_since_table(since)
-    previous = (
-        select(CapacityEstimate.session_id)
-        .where(CapacityEstimate.car_id == since_table.c.car_id, CapacityEstimate.at <= since_table.c.since)
-        .order_by(CapacityEstimate.at.desc())
-        .limit(1)
-        .correlate(since_table)
-        .lateral()
-    )
-    return db.session.scalars(
-        select(CapacityEstimate)
-        .select_from(since_table)
-        .join(previous, true())
-        .join(CapacityEstimate, CapacityEstimate.session_id == previous.c.session_id)
-        .execution_options(populate_existing=True)
-    ).all()
-
-
 def _load_health_windows(since: Mapping[UUID, datetime]) -> dict[UUID, list[DatedCapacity]]:
     """Return each car's reliable estimates in the HEALTH_WINDOW before its `since`, oldest first."""
     windows: dict[UUID, list[DatedCapacity]] = defaultdict(list)
     if not since:
         return windows
-    since_table = build_since_table(since)
     rows = db.session.execute(
         select(CapacityEstimate.car_id, CapacityEstimate.at, CapacityEstimate.capacity_kwh, CapacityEstimate.margin_kwh)
         .where(
-            CapacityEstimate.car_id == since_table.c.car_id,
-            CapacityEstimate.at.between(since_table.c.since - HEALTH_WINDOW, since_table.c.since),
+            CapacityEstimate.car_id == SINCE_TABLE.c.car_id,
+            CapacityEstimate.at.between(SINCE_TABLE.c.since - HEALTH_WINDOW, SINCE_TABLE.c.since),
             CapacityEstimate.is_reliable,
         )
-        .order_by(CapacityEstimate.at)
+        .order_by(CapacityEstimate.at),
+        build_since_parameters(since),
     )
     for car_id, at, capacity_kwh, margin_kwh in rows:
         windows[car_id].append(DatedCapacity(at, capacity_kwh, margin_kwh))

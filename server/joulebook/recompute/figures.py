@@ -11,9 +11,17 @@ from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.recompute.estimates import update_capacity_estimates
-from joulebook.recompute.scope import RecomputeScope
+from joulebook.recompute.scope import RecomputeScope, build_scope_condition
 from joulebook.recompute.sessions import update_session_figures
 from joulebook.recompute.trips import update_trip_figures
+
+SELECT_SESSIONS = (
+    select(ChargeSession)
+    .where(build_scope_condition(ChargeSession))
+    .order_by(ChargeSession.start_at)
+    .options(undefer(ChargeSession.encoded_curves))
+    .execution_options(populate_existing=True)
+)
 
 
 def update_derived_figures(
@@ -27,13 +35,7 @@ def update_derived_figures(
     if not changed_since:
         return
     scope = RecomputeScope({car.id: car for car in cars if car.id in changed_since}, changed_since, until)
-    sessions = db.session.scalars(
-        select(ChargeSession)
-        .where(scope.build_condition(ChargeSession))
-        .order_by(ChargeSession.start_at)
-        .options(undefer(ChargeSession.encoded_curves))
-        .execution_options(populate_existing=True)
-    ).all()
+    sessions = db.session.scalars(SELECT_SESSIONS, scope.parameters).all()
 
     capacities = update_capacity_estimates(scope, sessions)
     update_session_figures(scope, sessions, capacities)

@@ -1,15 +1,25 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Uuid, and_, column, func, literal
+from sqlalchemy import ColumnElement, DateTime, Uuid, and_, bindparam, column, func
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.sql.selectable import TableValuedAlias
 
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
 from joulebook.trips.models import Trip
+
+END_OF_TIME = datetime(9999, 1, 1, tzinfo=UTC)
+
+# Its rows come from build_since_parameters. Statements on it can therefore be built once, which matters because
+# building one takes longer than running it for a small batch.
+SINCE_TABLE = (
+    func.unnest(bindparam("car_ids", type_=ARRAY(Uuid)), bindparam("since_times", type_=ARRAY(DateTime(timezone=True))))
+    .table_valued(column("car_id", Uuid), column("since", DateTime(timezone=True)))
+    .render_derived()
+)
 
 
 @dataclass(frozen=True)
@@ -20,16 +30,17 @@ class RecomputeScope:
     since: Mapping[UUID, datetime]
     until: datetime | None
 
-    def build_condition(self, model: type[Trip] | type[ChargeSession]) -> ColumnElement[bool]:
-        since_table = build_since_table(self.since)
-        condition = and_(model.car_id == since_table.c.car_id, model.start_at >= since_table.c.since)
-        return and_(condition, model.start_at < self.until) if self.until else condition
+    @property
+    def parameters(self) -> dict[str, Any]:
+        """The values for a statement with build_scope_condition."""
+        return build_since_parameters(self.since) | {"until": self.until or END_OF_TIME}
 
 
-def build_since_table(since: Mapping[UUID, datetime]) -> TableValuedAlias:
-    """Return a table with the columns car_id and since. Arrays keep the SQL text the same for any car count."""
-    return (
-        func.unnest(literal(list(since), ARRAY(Uuid)), literal(list(since.values()), ARRAY(DateTime(timezone=True))))
-        .table_valued(column("car_id", Uuid), column("since", DateTime(timezone=True)))
-        .render_derived()
+def build_scope_condition(model: type[Trip] | type[ChargeSession]) -> ColumnElement[bool]:
+    return and_(
+        model.car_id == SINCE_TABLE.c.car_id, model.start_at >= SINCE_TABLE.c.since, model.start_at < bindparam("until")
     )
+
+
+def build_since_parameters(since: Mapping[UUID, datetime]) -> dict[str, Any]:
+    return {"car_ids": list(since), "since_times": list(since.values())}

@@ -46,10 +46,11 @@ def process_recompute_requests() -> None:
 def _claim_due_car() -> UUID | None:
     return db.session.scalar(
         select(RecomputeRequest.car_id)
-        .where(RecomputeRequest.due_at <= get_now())
+        .join(Car)
+        .where(RecomputeRequest.due_at <= get_now(), Car.status != "removed")
         .order_by(RecomputeRequest.due_at)
         .limit(1)
-        .with_for_update(skip_locked=True)
+        .with_for_update(skip_locked=True, of=RecomputeRequest)
     )
 
 

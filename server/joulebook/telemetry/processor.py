@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import or_, select, union, update
+from sqlalchemy import Select, bindparam, or_, select, union, update
 from sqlalchemy.orm import contains_eager
 
 from joulebook.accounts.models import User
@@ -36,6 +36,23 @@ RETRY_DELAY = timedelta(minutes=1)
 
 Claim = tuple[CarLogbook, Car]
 
+CLAIM_CARS = (
+    select(CarLogbook, Car)
+    .join(Car, Car.id == CarLogbook.car_id)
+    .join(Car.user)
+    .options(contains_eager(Car.user).joinedload(User.subscription))
+    .where(or_(CarLogbook.retry_at.is_(None), CarLogbook.retry_at <= bindparam("now")))
+    .order_by(CarLogbook.processed_at.nulls_first())
+    .limit(MAX_BATCH_CAR_COUNT)
+    .with_for_update(skip_locked=True, key_share=True, of=CarLogbook)
+    .execution_options(populate_existing=True)
+)
+CLAIM_DUE_CARS = CLAIM_CARS.where(
+    CarLogbook.car_id.in_(
+        union(select(PendingRange.car_id), select(CarLogbook.car_id).where(CarLogbook.due_at <= bindparam("now")))
+    )
+)
+
 logger = logging.getLogger(__name__)
 
 
@@ -51,7 +68,7 @@ def process_next_batch(timeout_delay: timedelta) -> bool:
     A car's timeouts wait for timeout_delay after its latest records. Behind a backlog they would otherwise end its
     trip after every batch, and make the next batch late.
     """
-    claims = _claim_cars(get_now())
+    claims = _claim_cars(CLAIM_DUE_CARS)
     if not claims:
         db.session.commit()
         return False
@@ -66,26 +83,13 @@ def process_next_batch(timeout_delay: timedelta) -> bool:
     return True
 
 
-def _claim_cars(now: datetime, car_id: UUID | None = None) -> list[Claim]:
-    due_car_ids = union(select(PendingRange.car_id), select(CarLogbook.car_id).where(CarLogbook.due_at <= now))
-    statement = (
-        select(CarLogbook, Car)
-        .join(Car, Car.id == CarLogbook.car_id)
-        .join(Car.user)
-        .options(contains_eager(Car.user).joinedload(User.subscription))
-        .where(CarLogbook.car_id == car_id if car_id else CarLogbook.car_id.in_(due_car_ids))
-        .where(or_(CarLogbook.retry_at.is_(None), CarLogbook.retry_at <= now))
-        .order_by(CarLogbook.processed_at.nulls_first())
-        .limit(MAX_BATCH_CAR_COUNT)
-        .with_for_update(skip_locked=True, key_share=True, of=CarLogbook)
-        .execution_options(populate_existing=True)
-    )
-    return [(logbook, car) for logbook, car in db.session.execute(statement)]
+def _claim_cars(statement: Select[CarLogbook, Car]) -> list[Claim]:
+    return [(logbook, car) for logbook, car in db.session.execute(statement, {"now": get_now()})]
 
 
 def _process_car_alone(car_id: UUID, timeout_delay: timedelta) -> None:
     """Isolate the car that failed a batch. Its records stay queued, and it is tried again after RETRY_DELAY."""
-    claims = _claim_cars(get_now(), car_id)
+    claims = _claim_cars(CLAIM_CARS.where(CarLogbook.car_id == car_id))
     try:
         _process_batch(claims, timeout_delay)
     except Exception as error:

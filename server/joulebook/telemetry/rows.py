@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, delete, select, true
+from sqlalchemy import Executable, Row, delete, select, true
 from sqlalchemy.orm import QueryableAttribute
 
 from joulebook.charges.models import ChargeSession
@@ -15,29 +15,31 @@ from joulebook.logbook.drafts import SeriesTail
 from joulebook.logbook.matching import Span
 from joulebook.logbook.series import SeriesRow, decompress_rows
 from joulebook.logbook.signals import UnixTime
-from joulebook.recompute.scope import build_since_table
+from joulebook.recompute.scope import SINCE_TABLE, build_since_parameters
 from joulebook.trips.models import Trip
 
 LogbookModel = type[Trip] | type[ChargeSession]
 StoredRow = Row[*tuple[Any, ...]]
 
 
-def lock_rows_since(
-    model: LogbookModel, since_by_car: Mapping[UUID, datetime], *columns: QueryableAttribute[Any]
-) -> defaultdict[UUID, list[StoredRow]]:
-    """Return each car's rows that start at or after its time, locked against the user's edits."""
-    rows_by_car: defaultdict[UUID, list[StoredRow]] = defaultdict(list)
-    scopes = build_since_table(since_by_car)
+def build_lock_statement(model: LogbookModel, *columns: QueryableAttribute[Any]) -> Executable:
+    """Return a statement for lock_rows_since."""
     # LATERAL makes this one index lookup per car, whatever the planner's statistics.
     rows = (
         select(model.id, model.car_id, model.start_at, model.end_at, *columns)
-        .where(model.car_id == scopes.c.car_id, model.start_at >= scopes.c.since)
+        .where(model.car_id == SINCE_TABLE.c.car_id, model.start_at >= SINCE_TABLE.c.since)
         .order_by(model.start_at)
         .with_for_update(key_share=True)
-        .correlate(scopes)
+        .correlate(SINCE_TABLE)
         .lateral()
     )
-    for row in db.session.execute(select(rows).select_from(scopes).join(rows, true())):
+    return select(rows).select_from(SINCE_TABLE).join(rows, true())
+
+
+def lock_rows_since(statement: Executable, since_by_car: Mapping[UUID, datetime]) -> defaultdict[UUID, list[StoredRow]]:
+    """Return each car's rows that start at or after its time, locked against the user's edits."""
+    rows_by_car: defaultdict[UUID, list[StoredRow]] = defaultdict(list)
+    for row in db.session.execute(statement, build_since_parameters(since_by_car)):
         rows_by_car[row.car_id].append(row)
     return rows_by_car
 

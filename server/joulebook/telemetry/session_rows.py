@@ -10,10 +10,25 @@ from joulebook.charges.models import ChargeSession
 from joulebook.logbook.drafts import Place, SessionDraft
 from joulebook.logbook.matching import Span, match_spans
 from joulebook.logbook.series import compress_rows
-from joulebook.telemetry.rows import StoredRow, build_row_spans, delete_rows, join_series, lock_rows_since
+from joulebook.telemetry.rows import (
+    StoredRow,
+    build_lock_statement,
+    build_row_spans,
+    delete_rows,
+    join_series,
+    lock_rows_since,
+)
 from joulebook.telemetry.runs import CarRun
 from joulebook.telemetry.times import to_datetime, to_optional_datetime
 from joulebook.telemetry.towns import find_place_label
+
+LOCK_SESSIONS = build_lock_statement(
+    ChargeSession,
+    ChargeSession.encoded_curves,
+    ChargeSession.located_at_home,
+    ChargeSession.override_currency,
+    ChargeSession.locked_tariff_id,
+)
 
 
 def store_sessions(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
@@ -22,14 +37,7 @@ def store_sessions(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
     if not runs:
         return {}
     since_by_car = {run.car.id: _get_scope_start(run) for run in runs}
-    stored_rows_by_car = lock_rows_since(
-        ChargeSession,
-        since_by_car,
-        ChargeSession.encoded_curves,
-        ChargeSession.located_at_home,
-        ChargeSession.override_currency,
-        ChargeSession.locked_tariff_id,
-    )
+    stored_rows_by_car = lock_rows_since(LOCK_SESSIONS, since_by_car)
     rows = []
     for run in runs:
         sessions, stored_rows = run.fold.sessions, stored_rows_by_car[run.car.id]

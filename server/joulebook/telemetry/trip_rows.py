@@ -11,6 +11,7 @@ from joulebook.logbook.matching import Match, Span, match_spans
 from joulebook.telemetry.deleted_trips import close_deleted_parts, erase_deleted_parts, find_deleted_parts
 from joulebook.telemetry.rows import (
     StoredRow,
+    build_lock_statement,
     build_row_spans,
     delete_rows,
     lock_rows_since,
@@ -22,6 +23,8 @@ from joulebook.telemetry.towns import find_place_label
 from joulebook.telemetry.trip_points import RouteUpdate, store_routes
 from joulebook.trips.models import Trip
 
+LOCK_TRIPS = build_lock_statement(Trip, Trip.tags, Trip.note, Trip.is_deleted, Trip.is_unrecorded)
+
 
 def store_trips(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
     """Return, per car whose trips changed, the time from which they were written again."""
@@ -32,7 +35,7 @@ def store_trips(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
     if not runs:
         return {}
     since_by_car = {run.car.id: _get_scope_start(run) for run in runs}
-    stored_rows_by_car = lock_rows_since(Trip, since_by_car, Trip.tags, Trip.note, Trip.is_deleted, Trip.is_unrecorded)
+    stored_rows_by_car = lock_rows_since(LOCK_TRIPS, since_by_car)
 
     rows, route_updates = [], []
     deleted_part_ids: set[UUID] = set()
