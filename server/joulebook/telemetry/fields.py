@@ -70,7 +70,6 @@ FIELDS = {
     "RightHandDrive": Field("right_hand_drive", parse_boolean),
 }
 
-FIELD_NAMES = frozenset(FIELDS)
 LOCATION_FIELD_NAMES = frozenset(name for name, field in FIELDS.items() if field.consent == "location")
 DIAGNOSTICS_FIELD_NAMES = frozenset(name for name, field in FIELDS.items() if field.consent == "diagnostics")
 LOCATION_SIGNAL_NAMES = frozenset(FIELDS[name].signal_name for name in LOCATION_FIELD_NAMES)
