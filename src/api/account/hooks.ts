@@ -22,18 +22,33 @@ export function useAccount(): UseQueryResult<Account> {
   return useQuery({ ...getAccountQueryOptions(useServices().api), refetchOnMount: false });
 }
 
-export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
+function useAccountMutation<Input>(
+  buildUpdate: (input: Input) => AccountUpdate,
+): UseMutationResult<Account, Error, Input> {
   const { api, queryClient } = useServices();
   return useMutation({
     // Updates run one at a time, so that the last response is the newest account.
     scope: { id: 'account' },
-    mutationFn: (update) => api.account.updateAccount(update),
+    mutationFn: (input) => api.account.updateAccount(buildUpdate(input)),
     onSuccess: async (account) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.account });
       queryClient.setQueryData(queryKeys.account, account);
       // Consent, home and time zone change what the server returns for nearly everything else.
       void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.account[0] });
     },
+  });
+}
+
+export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
+  return useAccountMutation((update: AccountUpdate) => update);
+}
+
+/** The server replaces all units at once, so the others are read when the request is sent, after earlier updates. */
+export function useUpdateUnits(): UseMutationResult<Account, Error, Partial<Account['units']>> {
+  const { queryClient } = useServices();
+  return useAccountMutation((changedUnits: Partial<Account['units']>) => {
+    const account = queryClient.getQueryData<Account>(queryKeys.account);
+    return { units: account && { ...account.units, ...changedUnits } };
   });
 }
 

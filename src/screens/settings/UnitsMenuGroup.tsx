@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Account } from '@/api/account/api';
-import { useUpdateAccount } from '@/api/account/hooks';
+import { useUpdateUnits } from '@/api/account/hooks';
 import { Banner, MenuGroup } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { spacing } from '@/theme';
 
 import { PickerRow } from './PickerRow';
 
@@ -15,31 +17,43 @@ const QUANTITIES = [
 ] as const;
 
 export function UnitsMenuGroup({ savedUnits }: { savedUnits: Account['units'] }): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <MenuGroup title={t('units.title')}>
+      {QUANTITIES.map((row) => (
+        <UnitRow key={row.quantity} {...row} savedUnits={savedUnits} />
+      ))}
+    </MenuGroup>
+  );
+}
+
+type UnitRowProps = (typeof QUANTITIES)[number] & { savedUnits: Account['units'] };
+
+function UnitRow({ quantity, icon, unitNames, savedUnits }: UnitRowProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const getErrorMessage = useErrorMessage();
-  const update = useUpdateAccount();
-  // A second change builds on the one that is still being saved.
-  const units = (update.isPending && update.variables.units) || savedUnits;
+  const update = useUpdateUnits();
   return (
     <>
-      <MenuGroup title={t('units.title')}>
-        {QUANTITIES.map(({ quantity, icon, unitNames }) => (
-          <PickerRow
-            key={quantity}
-            icon={icon}
-            tone="info"
-            title={t(`units.${quantity}`)}
-            options={unitNames.map((unit) => ({
-              value: unit,
-              label: t(`units.names.${unit}`),
-              shortLabel: t(`common:units.${unit}`),
-            }))}
-            value={units[quantity]}
-            onChange={(unit) => update.mutate({ units: { ...units, [quantity]: unit } })}
-          />
-        ))}
-      </MenuGroup>
-      {update.error && <Banner tone="error" title={t('units.error')} message={getErrorMessage(update.error)} />}
+      <PickerRow
+        icon={icon}
+        tone="info"
+        title={t(`units.${quantity}`)}
+        options={unitNames.map((unit) => ({
+          value: unit,
+          label: t(`units.names.${unit}`),
+          shortLabel: t(`common:units.${unit}`),
+        }))}
+        value={(update.isPending && update.variables[quantity]) || savedUnits[quantity]}
+        onChange={(unit) => update.mutate({ [quantity]: unit })}
+      />
+      {update.error && (
+        <Banner tone="error" title={t('units.error')} message={getErrorMessage(update.error)} style={styles.error} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});
