@@ -9,7 +9,7 @@ from dev.waiting import wait_until
 CREATE_FAILING_FUNCTION = """
     CREATE OR REPLACE FUNCTION reject_row() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
-        RAISE EXCEPTION 'rejected %', coalesce(NEW, OLD) USING DETAIL = coalesce(NEW, OLD)::text;
+        RAISE EXCEPTION 'rejected %', concat(OLD, NEW) USING DETAIL = concat(OLD, NEW);
     END $$
 """
 COUNT_BLOCKED_SESSIONS = "SELECT count(*) FROM pg_locks WHERE NOT granted AND %s = ANY(pg_blocking_pids(pid))"
