@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, or_, select, union, update
+from sqlalchemy import Select, any_, bindparam, func, or_, select, union, update
 from sqlalchemy.orm import contains_eager
 
 from joulebook.accounts.models import User
@@ -47,11 +47,9 @@ CLAIM_CARS = (
     .with_for_update(skip_locked=True, key_share=True, of=CarLogbook)
     .execution_options(populate_existing=True)
 )
-CLAIM_DUE_CARS = CLAIM_CARS.where(
-    CarLogbook.car_id.in_(
-        union(select(PendingRange.car_id), select(CarLogbook.car_id).where(CarLogbook.due_at <= bindparam("now")))
-    )
-)
+DUE_CAR_IDS = union(select(PendingRange.car_id), select(CarLogbook.car_id).where(CarLogbook.due_at <= bindparam("now")))
+# As an array, the ids are looked up in the index. With IN, the planner joins the whole fleet first.
+CLAIM_DUE_CARS = CLAIM_CARS.where(CarLogbook.car_id == any_(func.array(DUE_CAR_IDS.scalar_subquery())))
 
 logger = logging.getLogger(__name__)
 
