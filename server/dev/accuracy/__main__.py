@@ -1,19 +1,15 @@
 """`npm run accuracy`: prints a Markdown table, and fails when a model misses a target."""
 
 from concurrent.futures import ProcessPoolExecutor
-from dataclasses import replace
 from functools import partial
-from uuid import uuid4
 
 import click
 
 from dev.accuracy.comparison import MatchCounts
 from dev.accuracy.measurement import Accuracy, measure_accuracy
-from dev.databases import create_scratch_database
 from dev.fakes import FakeClock
-from dev.settings import DevSettings
+from dev.scratch_app import create_scratch_app
 from dev.simulator import DEFAULT_START_AT, PROFILES, Model
-from joulebook.app import create_app, create_services
 
 COLUMNS = (
     "Model",
@@ -29,14 +25,8 @@ COLUMNS = (
 
 def measure_in_scratch_database(model: Model, seed: int, day_count: int) -> Accuracy:
     clock = FakeClock(DEFAULT_START_AT)
-    with create_scratch_database(DevSettings().database_url) as database_url:
-        services = create_services(DevSettings(database_url=database_url, redis_namespace=f"accuracy_{uuid4().hex}"))
-        try:
-            with create_app(replace(services, clock=clock)).app_context():
-                return measure_accuracy(model, day_count, seed, clock)
-        finally:
-            for key in services.redis.scan_iter(f"{services.settings.redis_namespace}:*", count=10_000):
-                services.redis.delete(key)
+    with create_scratch_app(clock):
+        return measure_accuracy(model, day_count, seed, clock)
 
 
 def format_matches(counts: MatchCounts) -> str:

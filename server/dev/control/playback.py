@@ -4,7 +4,6 @@ import json
 import time
 from collections.abc import Callable
 from datetime import datetime, timedelta
-from itertools import groupby
 from typing import cast
 from uuid import UUID
 
@@ -13,6 +12,7 @@ from sqlalchemy import exists, select
 from dev.clock import DevClock
 from dev.consumer import get_committed_count
 from dev.simulator import Record
+from dev.simulator.batches import MAX_BATCH_SECONDS, get_created_at, split_into_batches
 from joulebook.api.errors import ApiError
 from joulebook.database import db
 from joulebook.schedule import PERIODIC_TASKS
@@ -22,8 +22,6 @@ from joulebook.telemetry.processor import process_due_cars
 from joulebook.telemetry.scheduling import create_missing_logbooks, lock_logbooks
 from joulebook.telemetry.tasks import process_telemetry
 
-# An event that is over an hour old when the server learns of it raises no alert.
-MAX_BATCH_SECONDS = 30 * 60
 PACED_BATCH_WALL_SECONDS = 1
 MAX_PACED_IDLE_WALL_SECONDS = 2
 FREQUENT_TASK_INTERVAL = timedelta(minutes=1)
@@ -51,9 +49,8 @@ def play_records(car_id: UUID, records: list[Record], end_at: datetime, speedup:
     create_missing_logbooks([car_id])
     db.session.commit()
     previous_delivery_time = time.monotonic()
-    for _, group in groupby(records, lambda record: _get_created_at(record).timestamp() // batch_seconds):
-        batch = list(group)
-        batch_end_at = _get_created_at(batch[-1])
+    for batch in split_into_batches(records, batch_seconds):
+        batch_end_at = get_created_at(batch[-1])
         if speedup:
             wall_seconds = min(MAX_PACED_IDLE_WALL_SECONDS, (batch_end_at - get_now()).total_seconds() / speedup)
             time.sleep(max(0, previous_delivery_time + wall_seconds - time.monotonic()))
@@ -84,7 +81,7 @@ def wait_until(is_done: Callable[[], bool], description: str) -> None:
 def _deliver_batch(car_id: UUID, batch: list[Record]) -> None:
     # The lock keeps the worker from running the car's timeouts between the clock's jump and the batch's arrival.
     lock_logbooks([car_id])
-    set_clock(max(get_now(), _get_created_at(batch[-1])))
+    set_clock(max(get_now(), get_created_at(batch[-1])))
     _publish_records(batch)
     db.session.commit()
     # The task that the consumer queued may have found the car still locked.
@@ -107,7 +104,3 @@ def _process_cars_due_at(until: datetime) -> bool:
     """Return False while a due car remains, which the worker then holds."""
     process_due_cars()
     return not db.session.scalar(select(exists().where(CarLogbook.due_at <= until, CarLogbook.retry_at.is_(None))))
-
-
-def _get_created_at(record: Record) -> datetime:
-    return datetime.fromisoformat(record["createdAt"])

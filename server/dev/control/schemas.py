@@ -22,6 +22,7 @@ class CarOptions(RequestBody):
     capacity_kwh: float | None = Field(default=None, gt=0, description="The true capacity; the default is nominal")
     position: HomeLocation | None = None
     has_state: bool = Field(default=True, description="False leaves the car without any record")
+    serial_number: int | None = Field(default=None, ge=1, le=999_999, description="Of the VIN; the default is random")
     history_days: int = Field(default=0, ge=0, le=MAX_HISTORY_DAYS)
 
 

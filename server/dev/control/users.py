@@ -68,7 +68,7 @@ def create_user(options: UserOptions) -> DevUser:
 
 def _create_car(user: User, options: CarOptions) -> Car:
     start_at = _get_history_start(user, options.history_days)
-    vin = build_vin(options.model, secrets.randbelow(1_000_000))
+    vin = build_vin(options.model, options.serial_number or secrets.randbelow(1_000_000))
     model_year = decode_model_year(vin)
     car = Car(
         user=user,

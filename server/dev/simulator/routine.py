@@ -24,6 +24,14 @@ SATURDAY = 5
 COLDEST_DAY_OF_YEAR = 20
 
 
+def start_day(car: CarSimulator, day: date, random: Random) -> None:
+    """Apply one day's degradation and idle loss, and set the temperature of the season."""
+    car.vehicle.capacity_kwh *= 1 - CAPACITY_LOSS_PER_YEAR / 365
+    car.vehicle.soc_pct -= IDLE_LOSS_PCT_PER_DAY
+    season = -math.cos((day.timetuple().tm_yday - COLDEST_DAY_OF_YEAR) / 365 * math.tau)
+    car.set_outside_temp(round((11 + 11 * season + random.gauss(0, 3)) * 2) / 2)
+
+
 class Routine:
     def __init__(self, car: CarSimulator, timezone: ZoneInfo, seed: int = 0) -> None:
         self._car = car
@@ -44,10 +52,7 @@ class Routine:
         car = self._car
         is_weekday = day.weekday() < SATURDAY
         self._park_until(day, hour=7.5 if is_weekday else 9.5)
-        car.vehicle.capacity_kwh *= 1 - CAPACITY_LOSS_PER_YEAR / 365
-        car.vehicle.soc_pct -= IDLE_LOSS_PCT_PER_DAY
-        season = -math.cos((day.timetuple().tm_yday - COLDEST_DAY_OF_YEAR) / 365 * math.tau)
-        car.set_outside_temp(round((11 + 11 * season + self._random.gauss(0, 3)) * 2) / 2)
+        start_day(car, day, self._random)
         if is_weekday:
             self._commute(day)
         elif self._sample_event(ROAD_TRIP_PROBABILITY):
