@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 
 import { useCheckRequestStore } from '@/store/checkRequest';
 import { useConnectionStore } from '@/store/connection';
+import { useDemoModeStore } from '@/store/demoMode';
 import { clearNoteDrafts } from '@/store/noteDrafts';
 import { useAutoStartStore } from '@/store/liveActivityAutoStart';
 import { useSelectedCarStore } from '@/store/selectedCar';
@@ -17,6 +18,7 @@ beforeEach(async () => {
   useAutoStartStore.setState(useAutoStartStore.getInitialState());
   useCheckRequestStore.setState(useCheckRequestStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
+  useDemoModeStore.setState(useDemoModeStore.getInitialState());
   useSelectedCarStore.setState(useSelectedCarStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   useThemeStore.setState(useThemeStore.getInitialState());

@@ -6,6 +6,10 @@ import type { Schema } from './types';
 
 export type ApiErrorKind = 'offline' | 'timeout' | 'http';
 
+/** The codes with which a read-only LogbookApi refuses a request. */
+export const REFUSAL_CODES = ['read_only', 'export_needs_account'] as const;
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
+
 interface ApiErrorDetails {
   status?: number;
   code?: string;

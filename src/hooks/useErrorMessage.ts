@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/errors';
+import { ApiError, REFUSAL_CODES } from '@/api/errors';
 
 const STATUS_MESSAGE_KEYS = {
   401: 'errors.signedOut',
@@ -22,6 +22,10 @@ export function useErrorMessage(): (error: unknown) => string {
       }
       if (error.kind !== 'http') {
         return t(`errors.${error.kind}`);
+      }
+      const refusalCode = REFUSAL_CODES.find((code) => code === error.code);
+      if (refusalCode) {
+        return t(`errors.${refusalCode}`);
       }
       if (error.status === 429 && error.retryAfterMinutes) {
         return t('errors.rateLimited', { count: error.retryAfterMinutes });

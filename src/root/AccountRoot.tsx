@@ -10,7 +10,6 @@ import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { SignedInNavigator } from '@/navigation/SignedInNavigator';
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
 import { useAlertDelivery } from '@/push/useAlertDelivery';
-import { useCheckLinks } from '@/screens/checks/checkLinks';
 import { CheckSheet } from '@/screens/checks/CheckSheet';
 import { useIsOffline } from '@/store/connection';
 import { useSessionStore } from '@/store/session';
@@ -26,7 +25,6 @@ import { useNetworkStatus } from './useNetworkStatus';
 export function AccountRoot(): ReactElement {
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
   useNetworkStatus();
-  useCheckLinks();
   return (
     <ErrorBoundary>
       {isSignedIn ? (

@@ -41,6 +41,8 @@ export interface Services extends Adapters {
   api: LogbookApi;
   apiUrl: string;
   billing: Billing;
+  /** `api` refuses every edit. A control that would first store something on the device checks this instead. */
+  isReadOnly: boolean;
   live: LiveConnection;
   queryClient: QueryClient;
 }

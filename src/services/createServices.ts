@@ -49,6 +49,7 @@ export function createServices(adapters: Adapters, apiUrl: string, transports: T
     api,
     apiUrl,
     billing: adapters.createBilling(api.subscription),
+    isReadOnly: false,
     live: live ?? createSocketConnection(apiUrl, getToken),
     queryClient: createQueryClient(),
   };

@@ -8,7 +8,7 @@ import click
 
 from dev.demo.dataset import DATASET_PATH, Json, build_dataset
 from dev.demo.history import create_demo_user, record_history
-from dev.demo.itinerary import END_AT, START_AT, TripAnnotation
+from dev.demo.itinerary import START_AT, TripAnnotation
 from dev.demo.responses import ApiClient, fetch_logbook
 from dev.fakes import FakeClock
 from dev.scratch_app import create_scratch_app
@@ -42,8 +42,11 @@ def generate_dataset() -> None:
         user = create_demo_user()
         annotations = record_history(user, clock)
         client = ApiClient(app, renew_access(db.session.get_one(User, user.id)))
+        client.send_request("PATCH", "/account", {"energyZone": "DE"})
+        for alert in client.fetch_items("/alerts"):
+            client.send_request("PUT", f"/alerts/{alert['id']}/acknowledgement")
         trips = annotate_trips(client, str(user.cars[0].id), annotations)
-        logbook = fetch_logbook(client, END_AT.isoformat())
+        logbook = fetch_logbook(client, f"{clock.now:%Y-%m-%dT%H:%M:%SZ}")
         sessions = [logbook["charges"]["active"], *logbook["charges"]["items"]]
         charges = [client.fetch_json(f"/charges/{session['id']}") for session in sessions]
     byte_count = DATASET_PATH.write_text(json.dumps(build_dataset(logbook, trips, charges), indent=2) + "\n")

@@ -42,7 +42,6 @@ def record_history(user: DevUser, clock: FakeClock) -> list[TripAnnotation]:
         odometer_km=12_400,
         home=HOME_POSITION,
         work=WORK_POSITION,
-        has_noise=True,
         sample_seconds=SAMPLE_SECONDS,
     )
     itinerary = Itinerary(simulator)

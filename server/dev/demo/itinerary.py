@@ -23,6 +23,9 @@ SCHEDULED_CHARGE_PROBABILITY = 0.6
 CHARGE_THRESHOLD_PCT = 42
 FAST_CHARGE_THRESHOLD_PCT = 52
 SCHEDULED_CHARGE_HOUR = 22
+CAPACITY_SIGMA_RATIO = 0.005
+# From this many days before END_AT the car is not charged at home, so that the last weekend needs a fast charge.
+LAST_HOME_CHARGE_DAY_COUNT = 9
 ERRAND_DESTINATIONS = ("Old Town", "Garden Center")
 OUTING_DESTINATIONS = ("Lake Schladitz", "Lake Schladitz", "Lake Kulkwitz", "Beucha", "Zoo")
 NOTE_PROBABILITY = 0.25
@@ -61,8 +64,15 @@ class Itinerary:
                 self._simulate_last_day(day)
             elif remaining_day_count == 1:
                 self._simulate_outing_with_gap()
+            elif remaining_day_count == 2:
+                self._visit_airport()
             else:
                 self._simulate_day(day)
+            is_low = self._car.vehicle.soc_pct < CHARGE_THRESHOLD_PCT
+            if remaining_day_count == LAST_HOME_CHARGE_DAY_COUNT or (
+                is_low and remaining_day_count > LAST_HOME_CHARGE_DAY_COUNT
+            ):
+                self._charge_at_home(day)
             yield day
 
     def _simulate_day(self, day: date) -> None:
@@ -70,15 +80,24 @@ class Itinerary:
             has_errand = self._random.random() < ERRAND_PROBABILITY
             self._commute(day, self._random.choice(ERRAND_DESTINATIONS) if has_errand else None)
         elif day.weekday() == SATURDAY and self._random.random() < AIRPORT_PROBABILITY:
-            self._visit("Airport", ["family", "travel"], hours=0.6)
+            self._visit_airport()
         elif day.weekday() == SATURDAY:
             self._visit(self._random.choice(ERRAND_DESTINATIONS), ["errands"], hours=1.5)
         elif day.weekday() == SUNDAY:
             self._visit(self._random.choice(OUTING_DESTINATIONS), ["family"], hours=self._random.uniform(3, 5))
-        if self._car.vehicle.soc_pct < CHARGE_THRESHOLD_PCT:
-            if self._random.random() < SCHEDULED_CHARGE_PROBABILITY:
-                self._car.schedule_charge().park(until=datetime.combine(day, time(SCHEDULED_CHARGE_HOUR), TIMEZONE))
-            self._car.charge(self._random.choice((80, 80, 90)))
+
+    def _charge_at_home(self, day: date) -> None:
+        if self._random.random() < SCHEDULED_CHARGE_PROBABILITY:
+            self._car.schedule_charge().park(until=datetime.combine(day, time(SCHEDULED_CHARGE_HOUR), TIMEZONE))
+        # The sensors are exact, which keeps trip figures steady. This gives the capacity estimates their scatter.
+        vehicle = self._car.vehicle
+        capacity_kwh = vehicle.capacity_kwh
+        vehicle.capacity_kwh *= self._random.gauss(1, CAPACITY_SIGMA_RATIO)
+        self._car.charge(self._random.choice((80, 80, 85)))
+        vehicle.capacity_kwh = capacity_kwh
+
+    def _visit_airport(self) -> None:
+        self._visit("Airport", ["family", "travel"], hours=0.6)
 
     def _commute(self, day: date, errand_destination: str | None) -> None:
         self._drive_to("Work", ["work"])
@@ -93,7 +112,7 @@ class Itinerary:
         self._car.park(hours=hours)
         if (destination, "Supercharger") in ROUTES and self._car.vehicle.soc_pct < FAST_CHARGE_THRESHOLD_PCT:
             self._drive_to("Supercharger", tags)
-            self._car.charge(self._random.choice((80, 85)), is_dc=True).unplug().park(minutes=6)
+            self._car.charge(80, is_dc=True).unplug().park(minutes=6)
         self._drive_to("Home", tags)
 
     def _simulate_outing_with_gap(self) -> None:
@@ -105,7 +124,7 @@ class Itinerary:
     def _simulate_last_day(self, day: date) -> None:
         """The charge starts at the peak price and continues off-peak."""
         self._commute(day, "Old Town")
-        self._car.park(until=END_AT - timedelta(minutes=131)).charge(90, minutes=1).wait(until=END_AT)
+        self._car.park(until=END_AT - timedelta(minutes=104)).charge(90, minutes=1).wait(until=END_AT)
 
     def _stage_alert(self, remaining_day_count: int) -> None:
         """Cause alerts that daily use does not, on days without a drive."""

@@ -21,7 +21,7 @@ class ApiClient:
             )
         if response.status_code >= 400:
             raise RuntimeError(f"{method} {path} returned {response.status_code}: {response.text}")
-        return response.json
+        return response.get_json(silent=True)
 
     def fetch_json(self, path: str, **query: str | int) -> Json:
         return self.send_request("GET", path, None, **query)
@@ -46,6 +46,12 @@ def fetch_charge_list(client: ApiClient, car_id: str) -> Json:
     }
 
 
+def fetch_links(client: ApiClient) -> Json:
+    """Leave out the fake Tesla's address. A car whose key is paired does not use it."""
+    links = client.fetch_json("/tesla/links")
+    return {**links, "items": [{**link, "pairingUrl": ""} for link in links["items"]]}
+
+
 def fetch_logbook(client: ApiClient, now: str) -> Json:
     """Return a DemoLogbook."""
     fetch_json = client.fetch_json
@@ -59,7 +65,7 @@ def fetch_logbook(client: ApiClient, now: str) -> Json:
         "entitlement": fetch_json("/subscription"),
         "car": car,
         "snapshot": fetch_json(f"/cars/{car_id}/snapshot"),
-        "links": fetch_json("/tesla/links"),
+        "links": fetch_links(client),
         "checksByHourCycle": {cycle: fetch_json("/checks", hourCycle=cycle) for cycle in ("h12", "h23")},
         "tariffs": fetch_json("/tariffs"),
         "trips": client.fetch_items("/trips", carId=car_id),

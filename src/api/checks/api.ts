@@ -13,7 +13,7 @@ export interface ChecksApi {
   getChecks(): Promise<Checks>;
 }
 
-function getHourCycle(): 'h12' | 'h23' {
+export function getHourCycle(): 'h12' | 'h23' {
   return getCalendars()[0].uses24hourClock === false ? 'h12' : 'h23';
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo, Button, HeroSurface, Icon, LightStatusBar, Text } from '@/components';
 import type { RootScreenProps } from '@/navigation/types';
+import { enterDemo } from '@/store/demoMode';
 import { spacing } from '@/theme';
 
 import { WelcomeArtwork } from './WelcomeArtwork';
@@ -43,6 +44,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
       </ScrollView>
       <View style={[styles.column, styles.actions, { paddingBottom: spacing.lg + insets.bottom }]}>
         <Button variant="inverse" label={t('welcome.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        <Button variant="translucent" label={t('welcome.tryDemo')} onPress={enterDemo} />
         <View style={styles.footnote}>
           <Icon name="moon-outline" size={14} color="textSecondary" />
           <Text variant="caption" color="textSecondary" style={styles.footnoteText}>

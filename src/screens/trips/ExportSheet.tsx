@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { hasErrorCode } from '@/api/errors';
 import type { TripCount, TripExportFormat, TripSelection } from '@/api/trips/api';
 import { useExportTrips } from '@/api/trips/hooks';
 import { Banner, BottomSheet, MenuGroup, MenuRow, Text } from '@/components';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOffline } from '@/store/connection';
 import { useTheme } from '@/theme';
@@ -47,7 +49,9 @@ function ExportOptions({
   const { units } = useFormatters();
   const getCountOptions = useCountOptions();
   const isOffline = useIsOffline();
-  const { mutate, isPending, isError, variables: activeFormat } = useExportTrips(selection, baseName);
+  const getErrorMessage = useErrorMessage();
+  const { mutate, isPending, error, variables: activeFormat } = useExportTrips(selection, baseName);
+  const errorMessage = hasErrorCode(error, 'export_needs_account') ? getErrorMessage(error) : t('export.error');
 
   const exportTrips = (format: TripExportFormat): void =>
     mutate(format, {
@@ -83,7 +87,7 @@ function ExportOptions({
         })}
       </MenuGroup>
       {isOffline && <Banner tone="warning" icon="cloud-offline-outline" message={t('export.offline')} />}
-      {isError && !isOffline && <Banner tone="error" message={t('export.error')} />}
+      {error && !isOffline && <Banner tone="error" message={errorMessage} />}
       {(units.distance !== 'km' || units.temp !== 'C') && (
         <Text variant="caption" color="textSecondary" align="center">
           {t('export.metric')}

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, MenuRow, Switch } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useServices } from '@/services';
 import { useAutoStartStore } from '@/store/liveActivityAutoStart';
 import { useLiveActivity } from '@/widgets/useLiveActivity';
 
 /** Starts the session's Live Activity when it is first shown, and switches it afterwards. */
 export function LockScreenRow({ chargeId }: { chargeId: string }): ReactElement {
   const { t } = useTranslation('charging');
+  const { isReadOnly } = useServices();
   const getErrorMessage = useErrorMessage();
   const { isRunning, isDenied, isPending, error, setRunning } = useLiveActivity(chargeId);
   const { chargeIds, recordAutoStart } = useAutoStartStore();
-  const shouldAutoStart = isRunning === false && !chargeIds.includes(chargeId);
+  const shouldAutoStart = !isReadOnly && isRunning === false && !chargeIds.includes(chargeId);
 
   useEffect(() => {
     if (shouldAutoStart) setRunning(true);
@@ -23,15 +25,20 @@ export function LockScreenRow({ chargeId }: { chargeId: string }): ReactElement 
     if (isRunning || isDenied) recordAutoStart(chargeId);
   }, [isRunning, isDenied, chargeId, recordAutoStart]);
 
+  function getSubtitle(): string | undefined {
+    if (isReadOnly) return t('live.lockScreenReadOnly');
+    if (isDenied) return t('live.lockScreenDenied');
+    return error ? getErrorMessage(error) : undefined;
+  }
+
   const title = t('live.lockScreen');
-  const errorMessage = error ? getErrorMessage(error) : undefined;
   return (
     <Card padded={false}>
       <MenuRow
         icon="phone-portrait-outline"
         title={title}
-        subtitle={isDenied ? t('live.lockScreenDenied') : errorMessage}
-        trailing={<Switch label={title} value={isRunning ?? false} disabled={isPending} onValueChange={setRunning} />}
+        subtitle={getSubtitle()}
+        trailing={<Switch label={title} value={isRunning ?? false} disabled={isPending || isReadOnly} onValueChange={setRunning} />}
       />
     </Card>
   );

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isOfflineError } from '@/api/errors';
 import { MAX_NOTE_LENGTH, type Trip } from '@/api/trips/api';
 import { useNoteDraftSender } from '@/api/trips/hooks';
 import { Banner, TextField } from '@/components';
+import { useServices } from '@/services';
 import { setNoteDraft, useNoteDraftStore } from '@/store/noteDrafts';
 
 import { useCountOptions } from '../useCountOptions';
@@ -15,6 +16,9 @@ const AUTOSAVE_DELAY_MS = 1000;
 export function NoteField({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation('trips');
   const { t: tCommon } = useTranslation();
+  const { t: tApp } = useTranslation('app');
+  const { isReadOnly } = useServices();
+  const [isEditRefused, setIsEditRefused] = useState(false);
   const getCountOptions = useCountOptions();
   const tripId = trip.id;
   const draft = useNoteDraftStore((state) => state.drafts[tripId]);
@@ -31,6 +35,7 @@ export function NoteField({ trip }: { trip: Trip }): ReactElement {
   const isUnsent = draft !== undefined && error !== null;
 
   function getHint(): string | undefined {
+    if (isEditRefused) return tApp('errors.read_only');
     if (isUnsent) return isOfflineError(error) ? t('note.offline') : undefined;
     if (note.length >= MAX_NOTE_LENGTH) return t('note.limit', getCountOptions(MAX_NOTE_LENGTH));
     return draft === undefined && savedNote === note ? t('note.saved') : undefined;
@@ -46,7 +51,7 @@ export function NoteField({ trip }: { trip: Trip }): ReactElement {
         value={note}
         hint={getHint()}
         maxLength={MAX_NOTE_LENGTH}
-        onChangeText={(text) => setNoteDraft(tripId, text)}
+        onChangeText={(text) => (isReadOnly ? setIsEditRefused(true) : setNoteDraft(tripId, text))}
         onBlur={() => void sendDraft(tripId)}
       />
       {isUnsent && !isOfflineError(error) && (
