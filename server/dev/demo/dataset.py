@@ -67,7 +67,9 @@ def encode_route(trip: Json) -> Json:
     """Store each point field as the differences between its scaled values, which compress several times better."""
     points = [{**point, "t": datetime.fromisoformat(point["t"]).timestamp()} for point in trip["points"]]
     columns = {name: [round(point[name] * scale) for point in points] for name, scale in POINT_SCALES.items()}
-    deltas = {name: [value - previous for previous, value in pairwise([0, *column])] for name, column in columns.items()}
+    deltas = {
+        name: [value - previous for previous, value in pairwise([0, *column])] for name, column in columns.items()
+    }
     return {"deltas": deltas, "gaps": trip["gaps"]}
 
 
