@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/api/account/hooks';
 import { useEntitlement } from '@/api/subscription/hooks';
-import { MenuGroup, MenuRow, Screen, ScreenHeader } from '@/components';
+import { MenuGroup, MenuRow, Screen, ScreenHeader, Text } from '@/components';
+import { useServices } from '@/services';
 import { type ThemePreference, useThemeStore } from '@/store/theme';
 
 import { AccountCard } from '../account/AccountCard';
@@ -21,7 +22,8 @@ import { UnitsMenuGroup } from './UnitsMenuGroup';
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
 
 export function SettingsScreen(): ReactElement | null {
-  const { t } = useTranslation(['settings', 'checks', 'home', 'paywall']);
+  const { t } = useTranslation(['settings', 'checks', 'home', 'paywall', 'app']);
+  const { isReadOnly } = useServices();
   const navigation = useNavigation();
   const { data: account } = useAccount();
   const subscription = useEntitlement().data?.subscription;
@@ -75,6 +77,11 @@ export function SettingsScreen(): ReactElement | null {
           onPress={openSubscription}
         />
       </AccountMenuGroup>
+      {isReadOnly && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('app:demo.credit')}
+        </Text>
+      )}
     </Screen>
   );
 }
