@@ -15,9 +15,5 @@ export function App({ services }: { services: Services }): ReactElement | null {
   if (!isReady) {
     return null;
   }
-  return (
-    <AppProviders services={services}>
-      {isDemoActive ? <DemoRoot /> : <AccountRoot />}
-    </AppProviders>
-  );
+  return <AppProviders services={services}>{isDemoActive ? <DemoRoot /> : <AccountRoot />}</AppProviders>;
 }

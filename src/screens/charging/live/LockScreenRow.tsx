@@ -38,7 +38,14 @@ export function LockScreenRow({ chargeId }: { chargeId: string }): ReactElement 
         icon="phone-portrait-outline"
         title={title}
         subtitle={getSubtitle()}
-        trailing={<Switch label={title} value={isRunning ?? false} disabled={isPending || isReadOnly} onValueChange={setRunning} />}
+        trailing={
+          <Switch
+            label={title}
+            value={isRunning ?? false}
+            disabled={isPending || isReadOnly}
+            onValueChange={setRunning}
+          />
+        }
       />
     </Card>
   );
