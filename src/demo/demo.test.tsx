@@ -95,5 +95,5 @@ it('answers a check about the demo car', async () => {
 
   await act(() => openCheck({ topic: 'battery' }));
 
-  expect(await screen.findByText(/Demo car is at \d+/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Demo car is charging\. Just now it was at \d+%/)).toBeOnTheScreen();
 });
