@@ -2,10 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.joulebook';
 
-const { EAS_BUILD_PLATFORM, GOOGLE_MAPS_ANDROID_API_KEY } = process.env;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 // Without a key, Google Maps crashes the app when the first map opens.
-if (EAS_BUILD_PLATFORM === 'android' && !GOOGLE_MAPS_ANDROID_API_KEY) {
+if (process.env.EAS_BUILD_PLATFORM === 'android' && !androidGoogleMapsApiKey) {
   throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android build');
 }
 
@@ -70,7 +70,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: '#7C3AED', enableRemoteNotifications: false },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
 };
 
