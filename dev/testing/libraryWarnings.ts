@@ -10,7 +10,7 @@ notifyManager.setNotifyFunction((notify) => (IS_REACT_ACT_ENVIRONMENT ? act(noti
 
 const IGNORED_PATTERNS = [
   // These library components set state from their own timers, which a test cannot await.
-  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView|BottomSheetBackdropComponent) inside a test/,
+  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView|BottomSheet(Modal|BackdropComponent)) inside a test/,
   // @gorhom/bottom-sheet looks for a native view, and the test renderer has none.
   /^Couldn't find the scrollable node handle id/,
 ];
