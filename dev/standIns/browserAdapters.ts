@@ -1,4 +1,5 @@
 import { TrialOnlyBilling } from '@/billing';
+import './browserFontScale';
 import './browserTextInputState';
 
 import { nativeLocation } from '@/platform/nativeLocation';

@@ -2,13 +2,20 @@ import type { Page } from '@playwright/test';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+interface Variant {
+  viewport: { width: number; height: number };
+  colorScheme: 'light' | 'dark';
+  fontScale?: number;
+}
+
 const VARIANTS = {
   light: { viewport: PHONE_VIEWPORT, colorScheme: 'light' },
   dark: { viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
   tablet: { viewport: { width: 1180, height: 820 }, colorScheme: 'light' },
   'tablet-portrait': { viewport: { width: 820, height: 1180 }, colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 }, colorScheme: 'light' },
-} as const;
+  'large-text': { viewport: { width: 375, height: 812 }, colorScheme: 'light', fontScale: 2 },
+} satisfies Record<string, Variant>;
 
 type VariantName = keyof typeof VARIANTS;
 
@@ -30,9 +37,20 @@ function measureScrollOverflow(page: Page): Promise<number> {
   });
 }
 
-async function resizeViewport(page: Page, viewport: { width: number; height: number }): Promise<void> {
+/** See dev/standIns/browserFontScale.ts. The app reads the new scale at the next resize. */
+function emulateFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate((scale) => globalThis.emulateFontScale(scale), fontScale);
+}
+
+async function resizeViewport(page: Page, viewport: Variant['viewport'], fontScale = 1): Promise<void> {
+  await emulateFontScale(page, fontScale);
   await page.setViewportSize(viewport);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (fontScale !== 1) {
+    // The resize may have mounted more text, such as list rows.
+    await emulateFontScale(page, fontScale);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+  }
 }
 
 export interface CaptureOptions {
@@ -43,13 +61,13 @@ export interface CaptureOptions {
 export async function captureVariants(page: Page, name: string, options: CaptureOptions = {}): Promise<void> {
   const initialViewport = page.viewportSize() ?? PHONE_VIEWPORT;
   for (const variantName of variantNames) {
-    const { viewport, colorScheme } = VARIANTS[variantName];
+    const { viewport, colorScheme, fontScale }: Variant = VARIANTS[variantName];
     await page.emulateMedia({ colorScheme });
-    await resizeViewport(page, viewport);
+    await resizeViewport(page, viewport, fontScale);
     const overflow = await measureScrollOverflow(page);
     const hasOpenSheet = (await page.getByRole('dialog').count()) > 0;
     if (overflow > 0 && !hasOpenSheet && !options.isViewportOnly) {
-      await resizeViewport(page, { ...viewport, height: Math.min(viewport.height + overflow, MAX_HEIGHT) });
+      await resizeViewport(page, { ...viewport, height: Math.min(viewport.height + overflow, MAX_HEIGHT) }, fontScale);
     }
     await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
   }
