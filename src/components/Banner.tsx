@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { layout, radius, spacing, toneColorNames, useTheme, type Tone } from '@/theme';
+import { layout, radius, spacing, toneColorNames, useTheme, useIsLargeText, type Tone } from '@/theme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -35,13 +35,20 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 
 export function Banner({ tone = 'accent', icon, title, message, action, style }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { container, text } = toneColorNames[tone];
   const hasTwoLines = Boolean(title && message);
+  const isStacked = isLargeText && hasTwoLines;
   return (
-    <View style={[styles.banner, { backgroundColor: colors[container] }, style]}>
-      <View accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={styles.content}>
+    <View style={[styles.banner, !isStacked && styles.inlineBanner, { backgroundColor: colors[container] }, style]}>
+      <View
+        accessible
+        role={tone === 'error' ? 'alert' : undefined}
+        aria-live="polite"
+        style={[styles.content, !isStacked && styles.fill]}
+      >
         <Icon name={icon ?? DEFAULT_ICONS[tone]} size={hasTwoLines ? 20 : 18} color={text} />
-        <View style={styles.lines}>
+        <View style={styles.fill}>
           <Text variant="bodySmall" weight="semibold" color={text}>
             {title ?? message}
           </Text>
@@ -52,7 +59,7 @@ export function Banner({ tone = 'accent', icon, title, message, action, style }:
           )}
         </View>
       </View>
-      {action && hasTwoLines && <Button compact {...action} style={styles.button} />}
+      {action && hasTwoLines && <Button compact {...action} style={isStacked ? styles.stackedButton : styles.button} />}
       {action && !hasTwoLines && (
         <Touchable disabled={action.loading} onPress={action.onPress} style={styles.link}>
           <Text variant="label" weight="bold" color={text}>
@@ -65,17 +72,18 @@ export function Banner({ tone = 'accent', icon, title, message, action, style }:
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.medium },
+  banner: { borderRadius: radius.medium },
+  inlineBanner: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     minHeight: layout.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     padding: spacing.md,
   },
-  lines: { flex: 1 },
+  fill: { flex: 1 },
   button: { maxWidth: '45%', marginRight: spacing.md, marginVertical: spacing.md },
+  stackedButton: { margin: spacing.md, marginTop: 0 },
   link: {
     minHeight: layout.minTouchTarget,
     justifyContent: 'center',

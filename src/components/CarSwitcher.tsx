@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSelectedCar } from '@/api/cars/hooks';
 import { layout, radius, spacing, useTheme } from '@/theme';
@@ -10,12 +10,17 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** In a window that is narrower at the default text size, the pill drops its icon in favor of the name. */
+const MIN_WIDTH_WITH_ICON = 360;
+
 /** Shows the selected car and opens the list of cars. `pill` goes in a ScreenHeader, `title` on a hero. */
 export function CarSwitcher({ variant = 'pill' }: { variant?: 'pill' | 'title' }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const car = useSelectedCar();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   if (!car) return null;
 
   const touchableProps = {
@@ -27,9 +32,13 @@ export function CarSwitcher({ variant = 'pill' }: { variant?: 'pill' | 'title' }
       {variant === 'pill' ? (
         <Touchable
           {...touchableProps}
-          style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}
+          style={[
+            styles.pill,
+            !hasIcon && styles.narrowPill,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+          ]}
         >
-          <Icon name="car-sport-outline" size={18} color="accent" />
+          {hasIcon && <Icon name="car-sport-outline" size={18} color="accent" />}
           <Text variant="label" numberOfLines={1} style={styles.name}>
             {car.name}
           </Text>
@@ -67,6 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     borderWidth: 1,
   },
+  narrowPill: { gap: 2, paddingRight: spacing.sm },
   name: { flexShrink: 1 },
   title: { flexShrink: 1, marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm, borderRadius: radius.small },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

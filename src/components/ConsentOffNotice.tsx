@@ -22,7 +22,7 @@ export function ConsentOffNotice({ category, onPress }: ConsentOffNoticeProps): 
         tone="neutral"
         title={t(`consentOff.${category}.title`)}
         subtitle={t(`consentOff.${category}.message`)}
-        trailing={
+        value={
           <Text variant="rowTitle" color="accent">
             {t('actions.turnOn')}
           </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ColorName, type Tone } from '@/theme';
+import { spacing, useIsLargeText, type ColorName, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconContainer } from './IconContainer';
@@ -19,8 +19,9 @@ export interface MenuRowProps extends Pick<
   tone?: Tone;
   /** Replaces the icon, for example with a CarIllustration. */
   leading?: ReactNode;
-  value?: string;
-  /** A Switch, a badge or a button. */
+  /** Text, a badge or a button. With large text it moves under the titles. */
+  value?: ReactNode;
+  /** A Switch or an icon. */
   trailing?: ReactNode;
   /** Defaults to true when the row is pressable. */
   showChevron?: boolean;
@@ -40,6 +41,15 @@ export function MenuRow({
   showChevron = onPress !== undefined,
   ...touchableProps
 }: MenuRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueElement =
+    typeof value === 'string' ? (
+      <Text color="textSecondary" align={isLargeText ? 'left' : 'right'} style={!isLargeText && styles.inlineValue}>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const content = (
     <>
       {leading ?? (icon && <IconContainer icon={icon} tone={tone} />)}
@@ -52,12 +62,9 @@ export function MenuRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueElement && <View style={styles.stackedValue}>{valueElement}</View>}
       </View>
-      {value !== undefined && (
-        <Text color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueElement}
       {trailing}
       {showChevron && (
         <View style={styles.chevron}>
@@ -87,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   titles: { flex: 1 },
-  value: { maxWidth: '45%' },
+  inlineValue: { maxWidth: '45%' },
+  stackedValue: { alignItems: 'flex-start', marginTop: spacing.xs },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

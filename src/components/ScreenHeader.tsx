@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout, radius, spacing, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE, Text } from './Text';
 
 interface ScreenHeaderProps {
   title: string;
@@ -25,12 +25,12 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   if (variant === 'tab') {
     return (
-      <View style={styles.header}>
+      <HeaderRow>
         <Text role="heading" variant="headline">
           {title}
         </Text>
         <View style={[styles.actions, styles.tabActions]}>{actions}</View>
-      </View>
+      </HeaderRow>
     );
   }
   return (
@@ -75,7 +75,7 @@ function CenteredHeader({
 }: Pick<ScreenHeaderProps, 'onBack' | 'backIcon' | 'actions'> & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <View style={styles.side}>
         {onBack && (
           <IconButton
@@ -87,7 +87,15 @@ function CenteredHeader({
       </View>
       {children}
       <View style={[styles.side, styles.actions]}>{actions}</View>
-    </View>
+    </HeaderRow>
+  );
+}
+
+function HeaderRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+      <View style={styles.header}>{children}</View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { fontFamilies, typography, useTheme, type ColorName, type FontWeight, type TextVariant } from '@/theme';
@@ -13,7 +13,18 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Display sizes are legible as they are, and a figure must fit one line of a 320-point screen. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { displayLarge: 1.2, displaySmall: 1.3, headline: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  displayLarge: 1.2,
+  displaySmall: 1.3,
+  headline: 1.5,
+  titleLarge: 1.7,
+};
+
+/** For headers and banners that never scroll away, and would otherwise fill the screen. */
+export const PINNED_MAX_FONT_SCALE = 1.3;
+
+/** Limits the font scale of the text inside it. */
+export const MaxFontScaleContext = createContext(2);
 
 export function Text({
   variant = 'bodyLarge',
@@ -25,9 +36,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SCALES[variant] ?? maxFontScale)}
       {...textProps}
       style={[
         tabular && styles.tabular,

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHasDarkTopEdge } from '@/components';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE, useHasDarkTopEdge } from '@/components';
 import { darkColors, HeroThemeProvider, layout, spacing, useTheme } from '@/theme';
 
 /** Shows `banner` under the status bar. While it does, the top safe-area inset of `children` is 0. */
@@ -18,7 +18,9 @@ export function BannerFrame({ banner, children }: PropsWithChildren<{ banner: Re
     <View style={[styles.frame, { backgroundColor }]}>
       {hasBanner && (
         <View style={[styles.banner, { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }]}>
-          {hasDarkTopEdge ? <HeroThemeProvider variant="default">{banner}</HeroThemeProvider> : banner}
+          <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+            {hasDarkTopEdge ? <HeroThemeProvider variant="default">{banner}</HeroThemeProvider> : banner}
+          </MaxFontScaleContext>
         </View>
       )}
       <SafeAreaInsetsContext.Provider value={contentInsets}>{children}</SafeAreaInsetsContext.Provider>

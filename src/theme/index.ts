@@ -4,4 +4,5 @@ export * from './layout';
 export * from './libraryThemes';
 export * from './ThemeProvider';
 export * from './typography';
+export * from './useIsLargeText';
 export * from './useIsTablet';

@@ -14,6 +14,8 @@ export const layout = {
   tabletBreakpoint: 900,
   tabletMinHeight: 500,
   maxContentWidth: 680,
+  /** The window's width divided by the font scale, under which rows stack their parts. */
+  minInlineWidth: 280,
 } as const;
 
 /** Milliseconds. */

@@ -14,3 +14,11 @@ test.each([
 
   expect(result.current).toBe(expected);
 });
+
+test('a tablet with 200% text has one pane', async () => {
+  Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 2 } });
+
+  const { result } = await renderHook(useIsTablet);
+
+  expect(result.current).toBe(false);
+});

@@ -43,8 +43,11 @@ export interface BarChartProps {
 export function BarChart({ groups, summary, selectedKey, onSelect, yIncludes = [0], height = 160 }: BarChartProps) {
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutSize();
-  const formatTick = useTickFormatter();
-  const values = [...yIncludes, ...groups.flatMap((group) => [group.value ?? [], group.previousValue ?? []].flat())];
+  const formatNumber = useTickFormatter();
+  const barValues = groups.flatMap((group) => [group.value ?? [], group.previousValue ?? []].flat());
+  // Without a value, the axis has no scale to label.
+  const formatTick = (tick: number): string => (barValues.length > 0 ? formatNumber(tick) : '');
+  const values = [...yIncludes, ...barValues];
   const ticks = computeTicks(values, getIntervalCount(values));
   const plot = {
     left: getAxisWidth(ticks.map(formatTick)),

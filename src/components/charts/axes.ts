@@ -1,5 +1,7 @@
 const STEP_MULTIPLIERS = [1, 2, 3, 4, 5, 6, 8];
 const LABEL_CHARACTER_WIDTH = 7.2;
+/** Digits are wider than the average character, and an axis label that exceeds its estimate is cut off. */
+const AXIS_LABEL_MARGIN = 3;
 const MIN_LABEL_SPACING = 10;
 
 export const AXIS_LABEL_OFFSET = 8;
@@ -44,7 +46,7 @@ export function estimateLabelWidth(text: string): number {
 }
 
 export function getAxisWidth(labels: string[]): number {
-  return Math.max(0, ...labels.map(estimateLabelWidth)) + AXIS_LABEL_OFFSET;
+  return Math.max(0, ...labels.map(estimateLabelWidth)) + AXIS_LABEL_MARGIN + AXIS_LABEL_OFFSET;
 }
 
 /** Center each label on its `x` within the bounds, and drop those that would touch. The last is kept. */

@@ -62,6 +62,18 @@ describe('BarChart', () => {
     expect(screen.getByRole('button', { name: 'July, 0 km' })).not.toHaveTextContent(/—/);
   });
 
+  test.each([
+    ['labels the axis when a month has a value', 2, true],
+    ['leaves the axis unlabeled when no month has a value', null, false],
+  ])('%s', async (_, value, expected) => {
+    const group = { key: '2026-08', label: 'Aug', accessibilityLabel: 'August', value };
+
+    await renderScreen(<BarChart groups={[group]} summary="Cost by month" />);
+
+    const labels = screen.getByLabelText('Cost by month').queryAll((node) => node.props.content === '2');
+    expect(labels.length > 0).toBe(expected);
+  });
+
   test('reports the pressed bar', async () => {
     const onSelect = jest.fn();
     await renderScreen(

@@ -32,7 +32,7 @@ export function ExportFooter({ format, accountExport }: ExportFooterProps): Reac
           leading={<ActivityIndicator color={colors.accent} />}
           title={receivedByteCount > 0 ? t('export.progress', { size }) : t('export.preparing')}
           subtitle={t('export.keepOpen')}
-          trailing={<Button compact variant="tonal" label={t('common:actions.cancel')} onPress={cancel} />}
+          value={<Button compact variant="tonal" label={t('common:actions.cancel')} onPress={cancel} />}
         />
       </Card>
     );

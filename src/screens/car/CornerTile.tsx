@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 import type { Quantity } from '@/utils/formatters';
 import { isStale, type DataSource } from '@/utils/freshness';
 
@@ -44,10 +44,11 @@ function getPartStatus({ value, isFault }: CornerReading): PartStatus {
   return value === null ? 'unknown' : 'normal';
 }
 
-/** Four readings around the car's top view. */
+/** Four readings around the car's top view, or in a list with large text. */
 export function CornerTile({ part, icon, title, readings, source }: CornerTileProps): ReactElement {
   const { formatAge } = useFormatters();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const allReadings = Object.values(readings);
   const groupTime = getGroupUpdateTime(
     allReadings.map(({ updatedAt }) => updatedAt),
@@ -66,13 +67,8 @@ export function CornerTile({ part, icon, title, readings, source }: CornerTilePr
     return age === formatAge(groupTime, now) ? undefined : age;
   }
 
-  const renderSide = (align: 'left' | 'right', sideReadings: CornerReading[]): ReactElement => (
-    <View style={styles.side}>
-      {sideReadings.map((reading) => (
-        <Reading key={reading.label} {...reading} align={align} age={getOwnAge(reading)} />
-      ))}
-    </View>
-  );
+  const renderReadings = (align: 'left' | 'right', shownReadings: CornerReading[]): ReactElement[] =>
+    shownReadings.map((reading) => <Reading key={reading.label} {...reading} align={align} age={getOwnAge(reading)} />);
 
   return (
     <StatusTile
@@ -82,11 +78,15 @@ export function CornerTile({ part, icon, title, readings, source }: CornerTilePr
       freshness={{ updatedAt: groupTime, source }}
       style={styles.tile}
     >
-      <View style={styles.body}>
-        {renderSide('right', [readings.frontLeft, readings.rearLeft])}
-        <CarTopView {...{ [part]: statuses }} />
-        {renderSide('left', [readings.frontRight, readings.rearRight])}
-      </View>
+      {isLargeText ? (
+        <View style={styles.list}>{renderReadings('left', allReadings)}</View>
+      ) : (
+        <View style={styles.body}>
+          <View style={styles.side}>{renderReadings('right', [readings.frontLeft, readings.rearLeft])}</View>
+          <CarTopView {...{ [part]: statuses }} />
+          <View style={styles.side}>{renderReadings('left', [readings.frontRight, readings.rearRight])}</View>
+        </View>
+      )}
     </StatusTile>
   );
 }
@@ -124,6 +124,7 @@ function Reading({ label, value, isFault, faultLabel, align, age }: ReadingProps
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   body: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
+  list: { gap: spacing.sm, marginTop: spacing.sm },
   side: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
   // The minimum height fits a label of two lines, so that values stay level when only one side wraps.
   reading: { minHeight: 60, justifyContent: 'flex-end', gap: 2 },

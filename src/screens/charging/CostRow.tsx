@@ -19,7 +19,7 @@ export function CostRow({ charge, onPress }: { charge: ChargeDetail; onPress: ()
         icon={isTotal ? 'receipt-outline' : 'pricetag-outline'}
         title={isTotal ? t('cost.total') : rateTitle}
         subtitle={t(`cost.source.${costSource ?? 'none'}`)}
-        trailing={
+        value={
           <Button
             compact
             variant="tonal"

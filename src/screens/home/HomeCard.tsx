@@ -27,7 +27,7 @@ export function HomeCard(): ReactElement | null {
       <MenuRow
         title={t(home ? 'name' : 'unsetTitle')}
         subtitle={home ? t('radius', { radius }) : t('unsetMessage')}
-        trailing={
+        value={
           <Button
             compact
             variant={home ? 'tonal' : 'primary'}

@@ -85,7 +85,7 @@ function CarDetails({ car }: { car: Car }): ReactElement {
       <MenuRow title={t('settings.modelYear')} value={car.modelYear?.toString() ?? t('common:noData')} />
       <MenuRow
         title={t('settings.vin')}
-        trailing={
+        value={
           <Text selectable color="textSecondary" style={styles.name}>
             {car.vin}
           </Text>

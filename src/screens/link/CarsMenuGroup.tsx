@@ -22,7 +22,7 @@ export function CarsMenuGroup(): ReactElement {
           leading={<CarIllustration model={car.model} width={88} />}
           title={car.name}
           subtitle={t(`common:carModel.${car.model}`)}
-          trailing={<CarLinkBadge car={car} />}
+          value={<CarLinkBadge car={car} />}
           onPress={() => navigation.navigate('CarSettings', { carId: car.id })}
         />
       ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components';
-import { spacing, useTheme } from '@/theme';
+import { spacing, useIsLargeText, useTheme } from '@/theme';
 
 const FEATURES = [
   { name: 'trips', icon: 'map-outline' },
@@ -14,10 +14,12 @@ const FEATURES = [
 export function WelcomeFeatures(): ReactElement {
   const { t } = useTranslation('signIn');
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const dividerStyle = { borderLeftWidth: 1, borderLeftColor: colors.border };
   return (
-    <View style={styles.features}>
+    <View style={[styles.features, isLargeText ? styles.list : styles.columns]}>
       {FEATURES.map(({ name, icon }, index) => (
-        <View key={name} style={[styles.feature, index > 0 && { borderLeftWidth: 1, borderLeftColor: colors.border }]}>
+        <View key={name} style={isLargeText ? styles.listItem : [styles.column, index > 0 && dividerStyle]}>
           <Icon name={icon} size={22} color="accentText" />
           <Text variant="label" align="center">
             {t(`welcome.features.${name}`)}
@@ -29,6 +31,9 @@ export function WelcomeFeatures(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  features: { flexDirection: 'row', marginVertical: spacing.md },
-  feature: { flex: 1, alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
+  features: { marginVertical: spacing.md },
+  list: { gap: spacing.sm },
+  listItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
 });

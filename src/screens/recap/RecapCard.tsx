@@ -5,7 +5,7 @@ import { Divider } from 'react-native-paper';
 
 import type { Car } from '@/api/cars/api';
 import type { MonthlyRecap } from '@/api/insights/api';
-import { AppLogo, CAR_VIEW_BOX, CarIllustration, HeroSurface, Text, Value } from '@/components';
+import { AppLogo, CAR_VIEW_BOX, CarIllustration, HeroSurface, MaxFontScaleContext, Text, Value } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme';
@@ -19,6 +19,8 @@ const GLOW = { x: 0.5, y: 0.38, radiusX: 0.7, radiusY: 0.2 };
 const ILLUSTRATION_SCALE = 1.1;
 const MIN_REGULAR_WIDTH = 280;
 const MIN_VISIBLE_CHANGE_PCT = 0.05;
+/** The image keeps its layout for its recipients. Insights shows the figures in the full text size. */
+const MAX_FONT_SCALE = 1.15;
 
 /** The shared image. */
 export function RecapCard({ car, recap }: { car: Car; recap: MonthlyRecap }): ReactElement {
@@ -40,41 +42,43 @@ export function RecapCard({ car, recap }: { car: Car; recap: MonthlyRecap }): Re
   }
 
   return (
-    <HeroSurface variant="recap" glow={GLOW} style={styles.card}>
-      <View style={styles.row}>
-        <Text role="heading" variant="overline" color="textSecondary">
-          {formatMonth(recap.month)}
-        </Text>
-        <Text variant="label" numberOfLines={1} style={styles.trailingText}>
-          {car.name}
-        </Text>
-      </View>
-      <View style={styles.distance}>
-        {distanceKm !== null && (
-          <Value variant="displayLarge" quantity={formatDistance(distanceKm, getTotalFractionDigits(distanceKm))} />
-        )}
-        <Text color="textSecondary">{describeTrips()}</Text>
-      </View>
-      <View onLayout={onLayout} style={styles.illustration}>
-        <CarIllustration model={car.model} width={width * ILLUSTRATION_SCALE} />
-      </View>
-      {recap.longestDayKm !== null && (
-        <DailyDistanceBars days={recap.distanceByDay} longestDayKm={recap.longestDayKm} />
-      )}
-      <Divider bold />
-      <RecapCharging recap={recap} isCompact={width < MIN_REGULAR_WIDTH} />
-      <View style={[styles.row, styles.footer]}>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <HeroSurface variant="recap" glow={GLOW} style={styles.card}>
         <View style={styles.row}>
-          <AppLogo size={28} />
-          <Text variant="titleMedium">{t('common:appName')}</Text>
-        </View>
-        {healthPct !== null && (
-          <Text variant="bodySmall" color="textSecondary" align="right" style={styles.trailingText}>
-            {t('health', { percent: formatPercent(healthPct, 1).text })}
+          <Text role="heading" variant="overline" color="textSecondary">
+            {formatMonth(recap.month)}
           </Text>
+          <Text variant="label" numberOfLines={1} style={styles.trailingText}>
+            {car.name}
+          </Text>
+        </View>
+        <View style={styles.distance}>
+          {distanceKm !== null && (
+            <Value variant="displayLarge" quantity={formatDistance(distanceKm, getTotalFractionDigits(distanceKm))} />
+          )}
+          <Text color="textSecondary">{describeTrips()}</Text>
+        </View>
+        <View onLayout={onLayout} style={styles.illustration}>
+          <CarIllustration model={car.model} width={width * ILLUSTRATION_SCALE} />
+        </View>
+        {recap.longestDayKm !== null && (
+          <DailyDistanceBars days={recap.distanceByDay} longestDayKm={recap.longestDayKm} />
         )}
-      </View>
-    </HeroSurface>
+        <Divider bold />
+        <RecapCharging recap={recap} isCompact={width < MIN_REGULAR_WIDTH} />
+        <View style={[styles.row, styles.footer]}>
+          <View style={styles.row}>
+            <AppLogo size={28} />
+            <Text variant="titleMedium">{t('common:appName')}</Text>
+          </View>
+          {healthPct !== null && (
+            <Text variant="bodySmall" color="textSecondary" align="right" style={styles.trailingText}>
+              {t('health', { percent: formatPercent(healthPct, 1).text })}
+            </Text>
+          )}
+        </View>
+      </HeroSurface>
+    </MaxFontScaleContext>
   );
 }
 

@@ -73,7 +73,7 @@ export function SettingsScreen(): ReactElement | null {
           icon="card-outline"
           tone="neutral"
           title={t('paywall:subscription.title')}
-          trailing={subscription && <SubscriptionBadge state={subscription.state} />}
+          value={subscription && <SubscriptionBadge state={subscription.state} />}
           onPress={openSubscription}
         />
       </AccountMenuGroup>

@@ -48,7 +48,7 @@ export function SessionSummary({ charge }: { charge: Charge }): ReactElement {
           <MissingDataBadges charge={charge} />
         </View>
       )}
-      <Card style={styles.line}>
+      <Card style={[styles.line, styles.stats]}>
         <Stat label={t('stats.added')} quantity={energy} />
         <Stat label={t('stats.duration')} quantity={duration} />
         <Stat label={t('stats.maxPower')} quantity={formatPower(charge.maxKw)} />
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   figure: { alignItems: 'baseline', paddingHorizontal: spacing.xs },
+  stats: { gap: spacing.md },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

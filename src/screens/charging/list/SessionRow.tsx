@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChargeSummary } from '@/api/charges/api';
 import { Icon, Text, Touchable, Value } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { ChargeStatusBadge, hasMissingData, LocationIcon, MissingDataBadges } from '../ChargeBadges';
 import { useChargeText } from '../useChargeText';
@@ -23,6 +23,7 @@ export const SessionRow = memo(function SessionRow(props: SessionRowProps): Reac
   const { charge, isSelected, onPress, onPendingPress } = props;
   const { t } = useTranslation('charging');
   const { formatDate } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { name, energy, cost, duration } = useChargeText(charge);
   const { locationType, label, status, pendingCostEditor } = charge;
   const captionParts = [
@@ -36,14 +37,22 @@ export const SessionRow = memo(function SessionRow(props: SessionRowProps): Reac
     </Text>
   );
 
+  const figuresStyle = isLargeText ? styles.stackedFigures : styles.figures;
+  const figures = !pendingCostEditor && (
+    <View style={figuresStyle}>
+      <Value quantity={cost} variant="titleMedium" />
+      {energyCaption}
+    </View>
+  );
+
   return (
-    <View testID="session-row" style={styles.row}>
-      <View style={styles.fill}>
+    <View testID="session-row" style={!isLargeText && styles.row}>
+      <View style={!isLargeText && styles.fill}>
         <Touchable aria-selected={isSelected} onPress={() => onPress(charge.id)} style={styles.main}>
           <LocationIcon locationType={locationType} />
           <View style={styles.lines}>
             <View style={styles.wrappingLine}>
-              <Text variant="rowTitle" numberOfLines={2}>
+              <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
                 {name}
               </Text>
               {status !== 'completed' && <ChargeStatusBadge status={status} />}
@@ -56,18 +65,17 @@ export const SessionRow = memo(function SessionRow(props: SessionRowProps): Reac
                 <MissingDataBadges charge={charge} />
               </View>
             )}
+            {isLargeText && figures}
           </View>
-          {!pendingCostEditor && (
-            <View style={styles.figures}>
-              <Value quantity={cost} variant="titleMedium" />
-              {energyCaption}
-            </View>
-          )}
+          {!isLargeText && figures}
         </Touchable>
       </View>
       {/* A sibling of the row's button, since a screen reader cannot reach a nested one. */}
       {pendingCostEditor && (
-        <Touchable onPress={() => onPendingPress(charge)} style={[styles.figures, styles.pending]}>
+        <Touchable
+          onPress={() => onPendingPress(charge)}
+          style={[figuresStyle, styles.pending, isLargeText && styles.stackedPending]}
+        >
           <View style={styles.link}>
             <Text variant="label" color="accentText">
               {t(`pendingCost.${pendingCostEditor}`)}
@@ -87,8 +95,11 @@ const styles = StyleSheet.create({
   main: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, gap: 2 },
   wrappingLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+  name: { flexShrink: 1 },
   badges: { columnGap: spacing.xs, marginTop: spacing.xs },
   figures: { alignItems: 'flex-end', justifyContent: 'center', gap: 2 },
+  stackedFigures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   pending: { paddingRight: spacing.md },
+  stackedPending: { paddingLeft: ROW_DIVIDER_INSET, paddingBottom: spacing.md },
   link: { minHeight: 20, flexDirection: 'row', alignItems: 'center', marginRight: -2 },
 });

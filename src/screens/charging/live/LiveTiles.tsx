@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Charge } from '@/api/charges/api';
 import { Card, FreshnessLabel, Icon, Text, Value, type Freshness, type IconName } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import { layout, spacing, type ColorName } from '@/theme';
+import { layout, spacing, useIsLargeText, type ColorName } from '@/theme';
 import { MISSING_QUANTITY, type Quantity } from '@/utils/formatters';
 
 import { useChargeText } from '../useChargeText';
@@ -83,8 +83,9 @@ interface LiveTileProps {
 
 function LiveTile(props: LiveTileProps): ReactElement {
   const { icon, iconColor = 'accent', label, quantity, caption, freshness, onPress } = props;
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isLargeText && styles.fullWidthCell]}>
       <Card accessible onPress={onPress} style={styles.tile}>
         <View style={styles.line}>
           <Icon name={icon} size={16} color={iconColor} />
@@ -110,6 +111,7 @@ function LiveTile(props: LiveTileProps): ReactElement {
 const styles = StyleSheet.create({
   tiles: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: layout.cardGap },
   cell: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthCell: { flexBasis: '100%' },
   tile: { flexGrow: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   freshness: { marginTop: 'auto' },

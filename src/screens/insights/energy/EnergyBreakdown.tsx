@@ -41,13 +41,17 @@ function SourceRow({ segment: { label, color, value, sharePct } }: { segment: En
   const { t } = useTranslation('insights');
   const { formatEnergy, formatPercent } = useFormatters();
   return (
-    <View accessible style={styles.row}>
-      <View style={[styles.dot, { backgroundColor: color }]} />
-      <Text style={styles.label}>{label}</Text>
-      <Value variant="rowTitle" weight="bold" quantity={formatEnergy(value)} />
-      <Text tabular variant="bodySmall" color="textSecondary" align="right" style={styles.share}>
-        {sharePct < 0.5 ? t('energy.belowOnePercent') : formatPercent(sharePct).text}
-      </Text>
+    <View accessible style={[styles.row, styles.wrappingRow]}>
+      <View style={[styles.row, styles.name]}>
+        <View style={[styles.dot, { backgroundColor: color }]} />
+        <Text>{label}</Text>
+      </View>
+      <View style={styles.row}>
+        <Value variant="rowTitle" weight="bold" quantity={formatEnergy(value)} />
+        <Text tabular variant="bodySmall" color="textSecondary" align="right" style={styles.share}>
+          {sharePct < 0.5 ? t('energy.belowOnePercent') : formatPercent(sharePct).text}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -55,6 +59,8 @@ function SourceRow({ segment: { label, color, value, sharePct } }: { segment: En
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  name: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.full },
   label: { flex: 1 },
   share: { minWidth: 40 },

@@ -57,6 +57,6 @@ export function EnergyCard({ carId, month }: { carId: string; month: string }): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   thirdCell: { width: '33.33%' },
-  halfCell: { width: '50%' },
+  halfCell: { minWidth: '50%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '@/api/trips/api';
 import { StatusBadge, Text, Touchable, Value } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { TripBadges } from '../TripBadges';
 import { TripTitle } from '../TripTitle';
@@ -20,6 +20,7 @@ interface TripRowProps {
 
 export const TripRow = memo(function TripRow({ trip, isSelected, onPress }: TripRowProps): ReactElement {
   const { formatDateTime, formatDistance, formatEnergy, formatMoney } = useFormatters();
+  const isLargeText = useIsLargeText();
   const energy = formatEnergy(trip.energyKwh);
   const cost = formatMoney(trip.costAmount, trip.currency);
   const hasBadges = trip.tags.length > 0 || trip.hasGaps || trip.endAt === null;
@@ -28,8 +29,13 @@ export const TripRow = memo(function TripRow({ trip, isSelected, onPress }: Trip
     <Touchable testID="trip-row" aria-selected={isSelected} onPress={() => onPress(trip.id)} style={styles.row}>
       <RouteThumbnail outline={trip.outline} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <TripTitle trip={trip} variant="rowTitle" numberOfLines={2} style={styles.title} />
+        <View style={!isLargeText && styles.line}>
+          <TripTitle
+            trip={trip}
+            variant="rowTitle"
+            numberOfLines={isLargeText ? 4 : 2}
+            style={!isLargeText && styles.title}
+          />
           <Value quantity={formatDistance(trip.distanceKm)} variant="titleMedium" />
         </View>
         <View style={[styles.line, styles.wrapping]}>
