@@ -149,6 +149,8 @@ def _get_owned_vehicle(account: FakeAccount, vin: str) -> FakeVehicle:
     vehicle = account.find_vehicle(vin)
     if vehicle is None or vehicle.access_type != "OWNER":
         abort_with_error(404, f"{vin} not_found")
+    if vehicle.error:
+        abort_with_error(*vehicle.error)
     return vehicle
 
 

@@ -25,6 +25,8 @@ class FakeVehicle(BaseModel):
     is_streaming_switch_on: bool = True
     key_count: int = 3
     other_config_count: int = 0
+    # The status and message with which each request for this car fails.
+    error: tuple[int, str] | None = None
 
 
 class FakeAccount(BaseModel):

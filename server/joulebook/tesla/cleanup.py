@@ -29,6 +29,8 @@ def stop_recording(link: CarLink, status: LinkStatus) -> None:
 def delete_link(link: CarLink) -> None:
     db.session.add(TeslaCleanup(region=link.account.region, vin=link.vin))
     link.car.is_recording = False
+    # Reconnect clears token_expired through the link, so a car without one would keep that status for good.
+    link.car.status = "linked"
     db.session.delete(link)
     db.session.flush()
 

@@ -31,6 +31,10 @@ class VehicleNotFoundError(TeslaError):
     """The token has no owner access to the VIN."""
 
 
+class VehicleRejectedError(TeslaError):
+    """Tesla refuses requests for one car, for example with mobile access off. The account's other cars work."""
+
+
 class WrongRegionError(TeslaError):
     def __init__(self, region: Region) -> None:
         super().__init__(f"the account belongs to region {region!r}")

@@ -14,6 +14,7 @@ from joulebook.tesla.errors import (
     TeslaError,
     TeslaUnavailableError,
     VehicleNotFoundError,
+    VehicleRejectedError,
     WrongRegionError,
 )
 from joulebook.tesla.responses import (
@@ -136,7 +137,11 @@ class FleetApi:
     def _build_error(self, request_line: str, response: requests.Response) -> TeslaError:
         message = f"{request_line} returned status {response.status_code}"
         match response.status_code:
-            case HTTPStatus.UNAUTHORIZED if "mobile_access_disabled" not in response.text:
+            case HTTPStatus.UNAUTHORIZED if "mobile_access_disabled" in response.text:
+                return VehicleRejectedError(message)
+            case HTTPStatus.FORBIDDEN if "unsupported vehicle" in response.text:
+                return VehicleRejectedError(message)
+            case HTTPStatus.UNAUTHORIZED:
                 return AccessTokenRejectedError(message)
             # Other 403s, such as our own billing limit, say nothing about the user's authorization.
             case HTTPStatus.FORBIDDEN if "missing scopes" in response.text.lower():

@@ -12,7 +12,7 @@ from joulebook.database import db
 from joulebook.services import get_now
 from joulebook.tesla.cleanup import delete_account, stop_recording
 from joulebook.tesla.eligibility import Eligibility, assess_eligibility, has_virtual_key_support, parse_version
-from joulebook.tesla.errors import VehicleNotFoundError
+from joulebook.tesla.errors import TeslaUnavailableError, VehicleNotFoundError, VehicleRejectedError
 from joulebook.tesla.fleet_api import FleetApi
 from joulebook.tesla.locks import lock_account, lock_links
 from joulebook.tesla.models import CarLink, LinkStatus
@@ -63,12 +63,19 @@ def _sync_links(api: FleetApi, account_id: UUID) -> None:
 
     owned_vins = [vin for vin in vins if vin in owned_vehicles]
     fleet_status = api.fetch_fleet_status(owned_vins)
+    errors: list[TeslaUnavailableError] = []
     for vin in owned_vins:
         # Consent and subscription are read again under the lock, so the last sync to finish has the newest values.
         db.session.expire_all()
         for link in lock_links(CarLink.account_id == account_id, CarLink.vin == vin):
-            _sync_link(api, link, owned_vehicles[vin], fleet_status)
+            try:
+                _sync_link(api, link, owned_vehicles[vin], fleet_status)
+            except TeslaUnavailableError as error:
+                # Raised after the loop, so that one car's failure does not leave the others unconfigured.
+                errors.append(error)
         db.session.commit()
+    if errors:
+        raise errors[0]
 
 
 def _sync_link(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: FleetStatus) -> None:
@@ -79,6 +86,8 @@ def _sync_link(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: Fle
     except VehicleNotFoundError:
         stop_recording(link, "not_in_account")
         return
+    except VehicleRejectedError:
+        link.status = "rejected"
     link.car.is_recording = True
 
 

@@ -157,3 +157,24 @@ def test_renewal_restores_the_configuration(user, client, tesla, clock):
 
     assert get_car(client)["isRecording"] is True
     assert car["vin"] in tesla.configs
+
+
+@pytest.mark.parametrize("failing_name", ["Aurora", "Comet"])
+def test_failure_of_one_car_does_not_block_the_other(client, tesla, failing_name):
+    vins = {tesla.get_vin("Aurora"), tesla.get_vin("Comet")}
+    failing_vin = tesla.get_vin(failing_name)
+    tesla.update_vehicle(failing_vin, error=(408, "vehicle unavailable"))
+    client.post(f"/tesla/accounts/{tesla.authorize(client)}/cars", json={"vins": list(vins)})
+
+    tesla.run_upkeep()
+
+    assert set(tesla.configs) == vins - {failing_vin}
+
+
+@pytest.mark.parametrize("error", [(401, "mobile_access_disabled"), (403, "unsupported vehicle")])
+def test_car_that_tesla_refuses_does_not_stay_pending(client, tesla, error):
+    tesla.update_vehicle(tesla.get_vin("Aurora"), error=error)
+
+    tesla.link_car(client)
+
+    assert get_link(client)["status"] == "rejected"

@@ -76,6 +76,15 @@ def test_buyer_records_into_a_new_car_and_the_seller_keeps_the_old_one(client, b
     assert get_link(client)["status"] == "unlinked"
 
 
+def test_takeover_of_an_expired_link_no_longer_asks_the_seller_to_reconnect(client, buyer_client, tesla, sold_car):
+    tesla.revoke_grants()
+    tesla.run_upkeep(hours=1)
+
+    tesla.link_car(buyer_client, "Bought", BUYER_EMAIL)
+
+    assert (get_car(client)["status"], get_link(client)["status"]) == ("linked", "unlinked")
+
+
 def test_sellers_account_deletion_keeps_the_buyers_configuration(user, buyer_client, tesla, sold_car):
     tesla.set_outage("unavailable")
     unlink_user(user.id)
