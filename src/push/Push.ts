@@ -4,7 +4,7 @@ import type { Alert } from '@/api/alerts/api';
 export type PushPermission = 'granted' | 'undetermined' | 'denied';
 
 /** What a notification carries in order to open the right car and screen. */
-export type AlertTarget = Pick<Alert, 'carId' | 'type'>;
+export type AlertTarget = Pick<Alert, 'carId' | 'chargeId'>;
 
 export interface LocalAlert extends AlertTarget, Pick<Alert, 'id' | 'category' | 'title' | 'body'> {
   /** Null shows the alert now. */

@@ -5,6 +5,7 @@ import { TEST_NOW } from '@dev/api/fixtures/time';
 import { FakePush } from '@dev/standIns/FakePush';
 import { createTestServices } from '@dev/testing/createTestServices';
 
+import type { AlertRules } from '@/api/alerts/api';
 import { runBackgroundRefresh } from '@/services/backgroundRefresh';
 import { clearSession, startSession } from '@/services/session';
 
@@ -162,3 +163,17 @@ test('removing a car cancels only its scheduled alerts', async () => {
 
   expect(push.scheduledAlerts).toMatchObject([{ carId: 'other' }]);
 });
+
+test.each<Partial<AlertRules>>([{ disabledCategories: ['security'] }, { mutedTypes: ['left_unlocked'] }])(
+  'after another device sets %j, a collection cancels only that scheduled alert',
+  async (rules) => {
+    const batteryAlert = buildAlert({ ...deferredAlert, id: 'alert-2', type: 'low_battery', category: 'battery' });
+    const { api, push, services } = await startDevice([deferredAlert, batteryAlert]);
+    await collectPendingAlerts(services);
+    addAlertRoutes(api, [], rules);
+
+    await collectPendingAlerts(services);
+
+    expect(push.scheduledAlerts).toMatchObject([{ id: 'alert-2' }]);
+  },
+);

@@ -8,16 +8,20 @@ import { clearHandledAlerts, type HandledAlert, loadHandledAlerts, saveHandledAl
 /** The socket and a collection can bring the same alert at the same time, and a sign-out can overtake both. */
 const enqueue = createSerialQueue();
 
+function isScheduled({ showAtMs }: HandledAlert, now: Date): boolean {
+  return showAtMs !== null && showAtMs > now.getTime();
+}
+
 /** Whether a change of quiet hours has moved an alert that is still scheduled. */
-function isRescheduled({ showAtMs }: HandledAlert, deferredUntil: Date | null, now: Date): boolean {
-  return showAtMs !== null && showAtMs > now.getTime() && showAtMs !== deferredUntil?.getTime();
+function isRescheduled(alert: HandledAlert, deferredUntil: Date | null, now: Date): boolean {
+  return isScheduled(alert, now) && alert.showAtMs !== deferredUntil?.getTime();
 }
 
 /** Shows or schedules `alert` unless this device has done so. Resolves to false if the user will not see it. */
 async function presentAlertOnce(services: Services, alert: Alert): Promise<boolean> {
   if (!(await getSessionToken(services))) return false;
 
-  const { id, carId, type, category, title, body } = alert;
+  const { id, carId, chargeId, type, category, title, body } = alert;
   const now = services.clock.now();
   const deferredUntil = alert.deferredUntil ? new Date(alert.deferredUntil) : null;
   const handled = (await loadHandledAlerts()).find((candidate) => candidate.id === id);
@@ -25,8 +29,16 @@ async function presentAlertOnce(services: Services, alert: Alert): Promise<boole
 
   const showAt = alert.deliveryState === 'deferred' && deferredUntil && deferredUntil > now ? deferredUntil : null;
   // Saved last: a crash in between repeats a notification, which replaces the first, rather than losing it.
-  const isAccepted = await services.push.schedule({ id, carId, type, category, title, body, showAt });
-  if (isAccepted) await saveHandledAlert({ id, carId, showAtMs: showAt?.getTime() ?? null, savedAtMs: now.getTime() });
+  const isAccepted = await services.push.schedule({ id, carId, chargeId, category, title, body, showAt });
+  if (isAccepted)
+    await saveHandledAlert({
+      id,
+      carId,
+      type,
+      category,
+      showAtMs: showAt?.getTime() ?? null,
+      savedAtMs: now.getTime(),
+    });
   return isAccepted;
 }
 
@@ -43,13 +55,29 @@ export async function deliverAlerts(services: Services, alerts: Alert[]): Promis
 /** The background job. It rejects when a request fails. */
 export async function collectPendingAlerts(services: Services): Promise<void> {
   await deliverAlerts(services, await services.api.alerts.listPendingAlerts());
+  await cancelDisabledAlerts(services);
 }
 
-export function cancelCarAlerts({ push }: Services, carId: string): Promise<void> {
+function cancelAlerts({ push }: Services, isObsolete: (alert: HandledAlert) => boolean): Promise<void> {
   return enqueue(async () => {
-    const carAlerts = (await loadHandledAlerts()).filter((alert) => alert.carId === carId);
-    await Promise.all(carAlerts.map(({ id }) => push.cancel(id)));
+    const obsoleteAlerts = (await loadHandledAlerts()).filter(isObsolete);
+    await Promise.all(obsoleteAlerts.map(({ id }) => push.cancel(id)));
   });
+}
+
+/** Cancels the scheduled alerts whose category or type the user has since turned off, on any device. */
+export async function cancelDisabledAlerts(services: Services): Promise<void> {
+  const now = services.clock.now();
+  if (!(await loadHandledAlerts()).some((alert) => isScheduled(alert, now))) return;
+  const { disabledCategories, mutedTypes } = await services.api.alerts.getRules();
+  await cancelAlerts(
+    services,
+    ({ category, type }) => disabledCategories.includes(category) || mutedTypes.includes(type),
+  );
+}
+
+export function cancelCarAlerts(services: Services, carId: string): Promise<void> {
+  return cancelAlerts(services, (alert) => alert.carId === carId);
 }
 
 export function clearAlerts({ push }: Services): Promise<void> {

@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { millisecondsInWeek } from 'date-fns/constants';
 
+import type { Alert } from '@/api/alerts/api';
+
 const STORAGE_KEY = 'handledAlerts';
 /** Longer than the server keeps an alert pending. */
 const RETENTION_MS = millisecondsInWeek;
 
 /** An alert that this device has shown or scheduled. */
-export interface HandledAlert {
-  id: string;
-  carId: string;
+export interface HandledAlert extends Pick<Alert, 'id' | 'carId' | 'type' | 'category'> {
   /** Null if it was shown at once. */
   showAtMs: number | null;
   savedAtMs: number;

@@ -20,7 +20,7 @@ jest.mock('expo-notifications', () => ({
 
 const system = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
 const isAndroid = Platform.OS === 'android';
-const target = { carId: 'car-1', type: 'left_unlocked' } as const;
+const target = { carId: 'car-1', chargeId: 'charge-1' };
 const alert = { ...target, id: 'alert-1', category: 'security', title: 'Title', body: 'Body', showAt: null } as const;
 
 beforeEach(() => {

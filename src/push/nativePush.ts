@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { AlertCategory, AlertType } from '@/api/alerts/api';
+import type { AlertCategory } from '@/api/alerts/api';
 import { i18n } from '@/i18n';
 
 import { ALERT_CATEGORIES } from './categories';
@@ -42,8 +42,8 @@ async function getPermission(): Promise<PushPermission> {
 }
 
 function reportTarget({ request }: Notifications.Notification, listener: (target: AlertTarget) => void): void {
-  const { carId, type } = request.content.data ?? {};
-  if (typeof carId === 'string' && typeof type === 'string') listener({ carId, type: type as AlertType });
+  const { carId, chargeId } = request.content.data ?? {};
+  if (typeof carId === 'string') listener({ carId, chargeId: typeof chargeId === 'string' ? chargeId : null });
 }
 
 export const nativePush: Push = {
@@ -56,7 +56,7 @@ export const nativePush: Push = {
     return permission === 'undetermined' ? toPermission(await Notifications.requestPermissionsAsync()) : permission;
   },
 
-  async schedule({ id, carId, type, category, title, body, showAt }) {
+  async schedule({ id, carId, chargeId, category, title, body, showAt }) {
     if ((await getPermission()) !== 'granted' || !(await declareCategory(category))) return false;
     await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.scheduleNotificationAsync({
@@ -64,7 +64,8 @@ export const nativePush: Push = {
       content: {
         title,
         body,
-        data: { carId, type },
+        // iOS stores the data as a property list, which cannot hold null.
+        data: chargeId ? { carId, chargeId } : { carId },
         sound: true,
         categoryIdentifier: category,
         threadIdentifier: carId,

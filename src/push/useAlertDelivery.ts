@@ -5,12 +5,12 @@ import { ApiError } from '@/api/errors';
 import { queryKeys } from '@/api/queryKeys';
 import { type Services, useServices } from '@/services';
 
-import { deliverAlerts } from './delivery';
+import { cancelDisabledAlerts, deliverAlerts } from './delivery';
 import type { PushPermission } from './Push';
 
 function reportFailure(error: unknown): void {
   // After a failed request the alert is still pending, and the next collection repeats it.
-  if (!(error instanceof ApiError)) console.warn('Failed to show an alert', error);
+  if (!(error instanceof ApiError)) console.warn('Failed to update a notification', error);
 }
 
 /** Returns the unsubscribe function. */
@@ -29,7 +29,10 @@ function subscribeToAlerts(services: Services): () => void {
     refetchAlerts();
   }
 
-  const collectAlerts = (): void => void api.alerts.listPendingAlerts().then(receiveAlerts, reportFailure);
+  function collectAlerts(): void {
+    api.alerts.listPendingAlerts().then(receiveAlerts, reportFailure);
+    cancelDisabledAlerts(services).catch(reportFailure);
+  }
 
   const unsubscribers = [
     live.subscribe('alert', (alert) => void receiveAlerts([alert])),

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
-import type { AlertType } from '@/api/alerts/api';
 import { useServices } from '@/services';
 
 import type { AlertTarget } from './Push';
 
-const CHARGE_SESSION_TYPES: AlertType[] = ['charge_finished', 'charge_interrupted', 'charge_no_power'];
-
-/** Returns a function that selects an alert's car and opens the tab that shows its subject. */
+/** Returns a function that selects an alert's car and opens its charging session, or else the Car tab. */
 export function useOpenAlert(): (target: AlertTarget) => void {
   const navigation = useNavigation();
   return useCallback(
-    ({ carId, type }) => {
-      const screen = CHARGE_SESSION_TYPES.includes(type) ? 'Charging' : 'Car';
-      navigation.navigate('Tabs', { screen, params: { car: carId } }, { pop: true });
+    ({ carId, chargeId }) => {
+      navigation.navigate('Tabs', { screen: chargeId ? 'Charging' : 'Car', params: { car: carId } }, { pop: true });
+      if (chargeId) navigation.navigate('ChargeDetail', { chargeId });
     },
     [navigation],
   );

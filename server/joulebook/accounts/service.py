@@ -1,6 +1,7 @@
 from joulebook.accounts.locks import lock_user
 from joulebook.accounts.models import ErasureRequest, User
 from joulebook.accounts.schemas import Account, AccountUpdate, Consent, ConsentUpdate, HomeLocation, Units
+from joulebook.alerts.deferral import update_deferred_alerts
 from joulebook.api.errors import ApiError
 from joulebook.database import db
 from joulebook.recompute.requests import request_recompute
@@ -49,6 +50,7 @@ def apply_account_update(user: User, update: AccountUpdate) -> None:
         user.energy_zone = update.energy_zone
     if update.timezone:
         user.timezone = update.timezone
+        update_deferred_alerts(user)
     if update.consent:
         apply_consent_update(user, update.consent)
     if "home" in update.model_fields_set:

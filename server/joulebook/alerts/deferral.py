@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import select
 
 from joulebook.accounts.models import User
+from joulebook.alerts.enabled_types import get_enabled_alert_types
 from joulebook.alerts.models import AlertEvent
 from joulebook.cars.models import Car
 from joulebook.database import db
@@ -18,9 +19,13 @@ def find_quiet_hours_end(user: User, alert_type: AlertType, now: datetime) -> da
     return compute_deferred_until(alert_type, now, user.quiet_start, user.quiet_end, user.zone_info)
 
 
-def reschedule_deferred_alerts(user: User) -> None:
-    """Move the alerts that are still deferred to the end of the current quiet hours, or to now. Does not commit."""
+def update_deferred_alerts(user: User) -> None:
+    """Delete the deferred alerts of disabled types, and move the others to the end of quiet hours or to now.
+
+    Does not commit.
+    """
     now = get_now()
+    enabled_types = get_enabled_alert_types(user)
     alerts = db.session.scalars(
         select(AlertEvent)
         .join(AlertEvent.car)
@@ -29,7 +34,9 @@ def reschedule_deferred_alerts(user: User) -> None:
     )
     for alert in alerts:
         deferred_until = find_quiet_hours_end(user, alert.type, now) or now
-        if deferred_until != alert.deferred_until:
+        if alert.type not in enabled_types:
+            db.session.delete(alert)
+        elif deferred_until != alert.deferred_until:
             alert.deferred_until = deferred_until
             # Each device has to replace the notification that it scheduled.
             alert.is_scheduled = False

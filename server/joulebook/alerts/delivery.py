@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy import Select, or_, select
 from sqlalchemy.orm import contains_eager
 
+from joulebook.alerts.enabled_types import get_enabled_alert_types
 from joulebook.alerts.models import AlertEvent
 from joulebook.alerts.responses import build_alert_response
 from joulebook.alerts.texts import compose_alert_text
@@ -36,7 +37,6 @@ def select_locked_alerts() -> Select[AlertEvent]:
         .join(AlertEvent.car)
         .options(contains_eager(AlertEvent.car).joinedload(Car.user, innerjoin=True))
         .where(Car.status != "removed")
-        .order_by(AlertEvent.at)
         .with_for_update(of=AlertEvent, skip_locked=True)
         .execution_options(populate_existing=True)
     )
@@ -49,7 +49,7 @@ def deliver_due_alerts() -> None:
         AlertEvent.delivered_at.is_(None),
         or_(AlertEvent.deferred_until.is_(None), AlertEvent.deferred_until <= now, ~AlertEvent.is_scheduled),
     )
-    while alerts := db.session.scalars(statement.limit(BATCH_SIZE)).all():
+    while alerts := db.session.scalars(statement.order_by(AlertEvent.at).limit(BATCH_SIZE)).all():
         for alert in alerts:
             if alert.deferred_until and alert.deferred_until > now:
                 alert.is_scheduled = True
@@ -76,8 +76,9 @@ def discard_signed_out_acknowledgements(alert: AlertEvent) -> None:
 
 
 def email_unacknowledged_alerts() -> None:
-    statement = select_locked_alerts().where(AlertEvent.email_due_at <= get_now()).limit(1)
-    while alert := db.session.scalar(statement):
+    statement = select_locked_alerts().where(AlertEvent.email_due_at <= get_now())
+    # A retry goes to the end of the queue, so refused addresses cannot block other users' emails.
+    while alert := db.session.scalar(statement.order_by(AlertEvent.email_due_at).limit(1)):
         try:
             email_alert(alert)
         except MailError as error:
@@ -92,7 +93,8 @@ def email_unacknowledged_alerts() -> None:
 
 def email_alert(alert: AlertEvent) -> None:
     user = alert.car.user
-    if user.email and user.is_alert_email_enabled and not alert.acknowledged_session_ids:
+    is_email_enabled = user.is_alert_email_enabled and alert.type in get_enabled_alert_types(user)
+    if user.email and is_email_enabled and not alert.acknowledged_session_ids:
         text = compose_alert_text(alert, alert.car)
         get_services().mailer.send_email(user.email, text.title, f"{text.title}. {text.body}\n\n{EMAIL_FOOTER}\n")
         alert.emailed_at = get_now()

@@ -6,23 +6,26 @@ from typing import Any
 from uuid import UUID
 
 import msgspec
-from sqlalchemy import insert
+from sqlalchemy import insert, select
 
-from joulebook.accounts.models import User
 from joulebook.alerts.deferral import find_quiet_hours_end
+from joulebook.alerts.enabled_types import get_enabled_alert_types
 from joulebook.alerts.models import AlertEvent
+from joulebook.charges.models import ChargeSession
 from joulebook.database import db
 from joulebook.logbook.alert_selection import Alert, AlertHistory, select_alerts
-from joulebook.logbook.alert_types import CATEGORY_BY_ALERT_TYPE, DIAGNOSTICS_ALERT_TYPES, AlertType
+from joulebook.logbook.alert_types import AlertType
 from joulebook.logbook.signals import UnixTime
 from joulebook.telemetry.runs import CarRun
 from joulebook.telemetry.times import to_datetime
+
+SESSION_ALERT_TYPES: tuple[AlertType, ...] = ("charge_finished", "charge_interrupted", "charge_no_power")
 
 _history_decoder = msgspec.msgpack.Decoder(AlertHistory)
 
 
 def store_alert_events(runs: Sequence[CarRun], now: datetime) -> dict[UUID, UnixTime | None]:
-    """Return per car the next time at which an event can fall due."""
+    """Return per car the next time at which an event can fall due. Call it after store_sessions."""
     rows, due_times = [], {}
     for run in runs:
         encoded_history = run.logbook.encoded_alert_history
@@ -39,22 +42,24 @@ def store_alert_events(runs: Sequence[CarRun], now: datetime) -> dict[UUID, Unix
     return due_times
 
 
-def get_enabled_alert_types(user: User) -> set[AlertType]:
-    return {
-        alert_type
-        for alert_type, category in CATEGORY_BY_ALERT_TYPE.items()
-        if category not in user.disabled_alert_categories
-        and alert_type not in user.muted_alert_types
-        and (user.has_diagnostics_consent or alert_type not in DIAGNOSTICS_ALERT_TYPES)
-    }
-
-
 def _build_row(run: CarRun, alert: Alert, now: datetime) -> dict[str, Any]:
     user, alert_type = run.car.user, alert.condition.type
+    details = alert.condition.details
+    if alert_type in SESSION_ALERT_TYPES and (session_id := _find_session_id(run, alert)):
+        details = {**details, "session_id": str(session_id)}
     return {
         "car_id": run.car.id,
         "type": alert_type,
         "at": to_datetime(alert.at),
-        "details": alert.condition.details,
+        "details": details,
         "deferred_until": find_quiet_hours_end(user, alert_type, now),
     }
+
+
+def _find_session_id(run: CarRun, alert: Alert) -> UUID | None:
+    # start_at cannot select the session: it moves past the alert when power reaches a no_power session.
+    sessions = [session for session in run.fold.sessions if session.opened_at <= alert.condition.fires_at]
+    if not sessions:
+        return None
+    start_at = to_datetime(sessions[-1].start_at)
+    return db.session.scalar(select(ChargeSession.id).filter_by(car_id=run.car.id, start_at=start_at))

@@ -23,7 +23,7 @@ class AlertEvent(Base):
     car_id: Mapped[CarForeignKey]
     type: Mapped[AlertType]
     at: Mapped[datetime]
-    # The metric figures that the alert's text names.
+    # The metric figures that the alert's text names, and the session_id of a charge alert.
     details: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     deferred_until: Mapped[datetime | None]
 

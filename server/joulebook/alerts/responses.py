@@ -9,6 +9,7 @@ def build_alert_response(alert: AlertEvent) -> AlertResponse:
     return AlertResponse(
         id=alert.id,
         car_id=alert.car_id,
+        charge_id=alert.details.get("session_id"),
         type=alert.type,
         category=CATEGORY_BY_ALERT_TYPE[alert.type],
         at=alert.at,

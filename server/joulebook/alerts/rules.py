@@ -1,5 +1,5 @@
 from joulebook.accounts.models import User
-from joulebook.alerts.deferral import reschedule_deferred_alerts
+from joulebook.alerts.deferral import update_deferred_alerts
 from joulebook.alerts.schemas import AlertRules, QuietHours
 from joulebook.database import db
 from joulebook.telemetry.scheduling import request_processing
@@ -24,6 +24,6 @@ def save_alert_rules(user: User, rules: AlertRules) -> None:
     user.quiet_start = rules.quiet_hours.start if rules.quiet_hours else None
     user.quiet_end = rules.quiet_hours.end if rules.quiet_hours else None
     user.is_alert_email_enabled = rules.is_email_enabled
-    reschedule_deferred_alerts(user)
+    update_deferred_alerts(user)
     request_processing(user.id)
     db.session.commit()

@@ -16,6 +16,7 @@ class AlertPath(PathParameters):
 class AlertResponse(ApiModel):
     id: UUID
     car_id: UUID
+    charge_id: UUID | None = Field(description="The session of a finished, interrupted or powerless charge")
     type: AlertType
     category: AlertCategory
     at: Timestamp

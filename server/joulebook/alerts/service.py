@@ -5,6 +5,7 @@ from sqlalchemy import Select, func, select
 
 from joulebook.accounts.models import User
 from joulebook.alerts.deferral import find_quiet_hours_end
+from joulebook.alerts.enabled_types import get_enabled_alert_types
 from joulebook.alerts.models import AlertEvent
 from joulebook.alerts.responses import build_alert_response
 from joulebook.alerts.schemas import AlertList, AlertPage, AlertResponse
@@ -36,6 +37,7 @@ def list_pending_alerts(session: AuthSession) -> AlertList:
         select_user_alerts(session.user)
         .where(
             due_at >= max(session.created_at, get_now() - PENDING_PERIOD),
+            AlertEvent.type.in_(get_enabled_alert_types(session.user)),
             ~AlertEvent.acknowledged_session_ids.contains([session.id]),
         )
         .order_by(AlertEvent.at)

@@ -3,16 +3,13 @@ from datetime import UTC, datetime, time
 import pytest
 
 from joulebook.alerts.tasks import deliver_alerts
+from tests.alerts.helpers import change_rules
 from tests.factories import create_alert, create_client, save_row
 
 # Berlin is at UTC+2.
 BEFORE_QUIET_HOURS = datetime(2026, 9, 14, 19, 55, tzinfo=UTC)
 DURING_QUIET_HOURS = datetime(2026, 9, 14, 21, tzinfo=UTC)
 QUIET_END = datetime(2026, 9, 15, 5, tzinfo=UTC)
-
-
-def change_rules(client, **changes):
-    client.put("/alerts/rules", json=client.get("/alerts/rules").json | changes)
 
 
 def list_pending_states(client):
@@ -47,6 +44,22 @@ def test_moving_the_end_of_quiet_hours_reschedules_deferred_alerts(client, sched
 
     assert push_sender.scheduled_alerts[-1].deferred_until == QUIET_END.replace(hour=7)
     assert list_pending_states(client) == [("deferred", "2026-09-15T07:00:00Z")]
+
+
+def test_time_zone_change_reschedules_deferred_alerts(client, scheduled_alert):
+    client.patch("/account", json={"timezone": "Europe/Helsinki"})
+
+    assert list_pending_states(client) == [("deferred", "2026-09-15T04:00:00Z")]
+
+
+@pytest.mark.parametrize("changes", [{"disabledCategories": ["security"]}, {"mutedTypes": ["left_unlocked"]}])
+def test_deferred_alert_of_a_disabled_type_is_not_sent(client, scheduled_alert, clock, push_sender, changes):
+    change_rules(client, **changes)
+
+    clock.now = QUIET_END
+    deliver_alerts()
+
+    assert push_sender.sent_alerts == []
 
 
 def test_other_rule_change_keeps_the_acknowledgement(client, scheduled_alert):

@@ -7,6 +7,7 @@ from joulebook.alerts.delivery import deliver_due_alerts
 from joulebook.alerts.tasks import deliver_alerts
 from joulebook.database import db
 from joulebook.mail import MailError
+from tests.alerts.helpers import change_rules
 from tests.factories import START_TIME, create_alert, create_car, create_client
 
 QUIET_END = START_TIME + timedelta(hours=8)
@@ -112,8 +113,16 @@ def test_battery_alert_is_not_emailed(car, mailer, deliver_after):
 
 
 @pytest.mark.usefixtures("sent_alert")
-def test_email_switch_turns_emails_off(client, mailer, deliver_after):
-    client.put("/alerts/rules", json=client.get("/alerts/rules").json | {"isEmailEnabled": False})
+def test_alert_of_a_disabled_category_is_no_longer_pending(client):
+    change_rules(client, disabledCategories=["security"])
+
+    assert get_pending_ids(client) == []
+
+
+@pytest.mark.usefixtures("sent_alert")
+@pytest.mark.parametrize("changes", [{"isEmailEnabled": False}, {"disabledCategories": ["security"]}])
+def test_email_that_is_turned_off_is_not_sent(client, mailer, deliver_after, changes):
+    change_rules(client, **changes)
 
     deliver_after(minutes=2)
 
@@ -129,6 +138,19 @@ def test_email_is_retried_after_an_smtp_failure(mailer, deliver_after):
     deliver_after(minutes=1)
 
     assert len(mailer.emails) == 1
+
+
+@pytest.mark.usefixtures("sent_alert")
+def test_retried_email_queues_behind_other_due_emails(user, mailer, deliver_after):
+    create_alert(create_car(user, name="Comet"), at=START_TIME + timedelta(seconds=1))
+    deliver_after(seconds=1)
+    mailer.error = MailError("SMTP delivery failed with SMTPRecipientsRefused")
+    deliver_after(minutes=2)
+    mailer.error = None
+
+    deliver_after(minutes=1)
+
+    assert mailer.emails[0].subject == "Comet was left unlocked"
 
 
 def test_alert_is_sent_again_with_the_same_id_after_a_crash_before_the_commit(car, push_sender, monkeypatch):

@@ -3,11 +3,14 @@
 from datetime import UTC, datetime, time
 
 import pytest
+from sqlalchemy import select
 
 from dev.control.users import process_records
 from dev.simulator import DEFAULT_HOME, CarSimulator
 from dev.simulator.alert_scenarios import ALERT_SCENARIOS
 from joulebook.alerts.tasks import deliver_alerts
+from joulebook.charges.models import ChargeSession
+from joulebook.database import db
 from tests.factories import create_car, create_user
 
 EXPECTED_TEXTS = {
@@ -49,6 +52,15 @@ def test_records_reach_the_push_sender_as_one_alert_with_its_text(run_scenario, 
 
     texts = [(alert.title, alert.body) for alert in push_sender.sent_alerts if alert.type == alert_type]
     assert texts == [EXPECTED_TEXTS[alert_type]]
+
+
+@pytest.mark.parametrize("alert_type", ["charge_finished", "charge_interrupted", "charge_no_power"])
+def test_charge_alert_names_its_session(run_scenario, push_sender, alert_type):
+    run_scenario(alert_type)
+
+    assert [alert.charge_id for alert in push_sender.sent_alerts] == [
+        db.session.scalars(select(ChargeSession.id)).one()
+    ]
 
 
 @pytest.mark.parametrize(

@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { cancelDisabledAlerts } from '@/push/delivery';
 import { useServices } from '@/services';
 
 import { queryKeys } from '../queryKeys';
@@ -31,7 +32,8 @@ export function useAlertRules(): UseQueryResult<AlertRules> {
 }
 
 export function useReplaceAlertRules(): UseMutationResult<AlertRules, Error, AlertRules> {
-  const { api, queryClient } = useServices();
+  const services = useServices();
+  const { api, queryClient } = services;
   return useMutation({
     // Updates run one at a time, so that the last one wins.
     scope: { id: 'alertRules' },
@@ -41,6 +43,8 @@ export function useReplaceAlertRules(): UseMutationResult<AlertRules, Error, Ale
       queryClient.setQueryData(queryKeys.alertRules, rules);
       // The Car tab marks low tires by the same threshold.
       void queryClient.invalidateQueries({ queryKey: queryKeys.snapshots });
+      // After a failure, the next collection cancels them.
+      cancelDisabledAlerts(services).catch(() => undefined);
     },
   });
 }

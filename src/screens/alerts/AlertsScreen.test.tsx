@@ -3,10 +3,12 @@ import { Linking } from 'react-native';
 
 import { createMemoryApi, type MemoryApi } from '@dev/api';
 import { addAccountRoutes } from '@dev/api/fixtures/account';
-import { addAlertRoutes } from '@dev/api/fixtures/alerts';
+import { addAlertRoutes, buildAlert } from '@dev/api/fixtures/alerts';
 import { FakePush } from '@dev/standIns/FakePush';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { pressButton } from '@dev/testing/userActions';
+
+import { deliverAlerts } from '@/push/delivery';
 
 import { AlertsMenuRow } from './AlertsMenuRow';
 import { AlertsScreen } from './AlertsScreen';
@@ -61,6 +63,17 @@ test('Retry loads the rules after a failure', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByRole('switch', { name: 'Charging' })).toBeChecked();
+});
+
+test('turning a category off cancels its scheduled alert', async () => {
+  const push = new FakePush();
+  const { services } = await renderAlerts({ push });
+  await deliverAlerts(services, [buildAlert({ deliveryState: 'deferred', deferredUntil: '2026-10-03T05:00:00Z' })]);
+  expect(push.scheduledAlerts).toHaveLength(1);
+
+  await pressSwitch('Security');
+
+  await waitFor(() => expect(push.scheduledAlerts).toEqual([]));
 });
 
 test('a category lists the types that are not muted', async () => {

@@ -1,0 +1,2 @@
+def change_rules(client, **changes):
+    client.put("/alerts/rules", json=client.get("/alerts/rules").json | changes)
