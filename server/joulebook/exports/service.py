@@ -1,4 +1,6 @@
+import time
 from collections.abc import Iterator
+from typing import AnyStr
 from uuid import UUID
 
 from flask import Response, stream_with_context
@@ -19,6 +21,8 @@ from joulebook.trips.models import Trip
 from joulebook.trips.queries import build_trip_conditions, get_user_trip
 
 MIME_TYPES = {"csv": "text/csv", "gpx": "application/gpx+xml", "json": "application/json", "zip": "application/zip"}
+MAX_BUSY_SECONDS = 0.01
+PAUSE_SECONDS = 0.001
 
 
 def build_trip_export(user: User, query: TripExportQuery) -> Response:
@@ -44,10 +48,20 @@ def stream_account(user_id: UUID, extension: str) -> Iterator[bytes]:
     yield from stream_account_json(tables, get_now()) if extension == "json" else stream_account_zip(tables)
 
 
-def build_download(user: User, name: str, extension: str, chunks: Iterator[str] | Iterator[bytes]) -> Response:
+def build_download(user: User, name: str, extension: str, chunks: Iterator[AnyStr]) -> Response:
     file_name = f"joulebook-{name}-{get_now().astimezone(user.zone_info):%Y-%m-%d}.{extension}"
     return Response(
-        stream_with_context(chunks),
+        stream_with_context(pause_between_chunks(chunks)),
         mimetype=MIME_TYPES[extension],
         headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
     )
+
+
+def pause_between_chunks(chunks: Iterator[AnyStr]) -> Iterator[AnyStr]:
+    """Let gevent serve the process's other requests. A client that keeps up never blocks the stream's writes."""
+    resumed_at = time.monotonic()
+    for chunk in chunks:
+        yield chunk
+        if time.monotonic() - resumed_at > MAX_BUSY_SECONDS:
+            time.sleep(PAUSE_SECONDS)
+            resumed_at = time.monotonic()
