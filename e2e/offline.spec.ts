@@ -45,7 +45,7 @@ test('the app catches up when the network returns', async ({ page, app, server, 
 
 test('a server that does not answer within 15 s brings the offline banner', async ({ page, app, user }) => {
   await app.open(user);
-  await waitForOfflineCopy(page, 'socPct');
+  await waitForOfflineCopy(page, 'fieldTimes');
 
   await app.holdRequests('/**');
   await page.reload();
