@@ -148,7 +148,7 @@ describe('states', () => {
 describe('tablet', () => {
   const phoneWindow = Dimensions.get('window');
 
-  beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: 1180, height: 820 } }));
+  beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: 1180, height: 820, fontScale: 1 } }));
   afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
 
   test('the pane starts with the active session, and shows a pressed one', async () => {
