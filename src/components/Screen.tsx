@@ -14,6 +14,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { heroGradients, layout, spacing, useIsTablet, useTheme } from '@/theme';
 
 import { LightStatusBar } from './LightStatusBar';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from './Text';
 
 export interface ScreenProps {
   /** Stays above the scrolling content. */
@@ -76,7 +77,11 @@ export function Screen({
         style={styles.fill}
       >
         {header != null && <View style={[columnStyle, { paddingHorizontal }]}>{header}</View>}
-        {banner != null && <View style={[columnStyle, styles.banner, { paddingHorizontal }]}>{banner}</View>}
+        {banner != null && (
+          <View style={[columnStyle, styles.banner, { paddingHorizontal }]}>
+            <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>{banner}</MaxFontScaleContext>
+          </View>
+        )}
         {scrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -103,7 +108,7 @@ export function Screen({
         )}
         {footer != null && (
           <View style={[columnStyle, styles.footer, { paddingHorizontal, paddingBottom: spacing.md + bottomInset }]}>
-            {footer}
+            <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         )}
       </KeyboardAvoidingView>

@@ -20,7 +20,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   titleLarge: 1.7,
 };
 
-/** For headers and banners that never scroll away, and would otherwise fill the screen. */
+/** For headers, banners and footers that never scroll away, and would otherwise fill the screen. */
 export const PINNED_MAX_FONT_SCALE = 1.3;
 
 /** Limits the font scale of the text inside it. */
