@@ -46,6 +46,18 @@ test('a tap on a notification opens its car', async ({ page, app, server }) => {
   await expect(page.getByRole('tab', { name: 'Car', exact: true })).toHaveAttribute('aria-selected', 'true');
 });
 
+test('a tap on a charge notification opens its session', async ({ page, app, server, user }) => {
+  await app.open(user, '/settings');
+  await page.getByRole('button', { name: /Alerts/ }).click();
+  await allowNotifications(page);
+  await server.triggerAlert(user.carId, 'charge_finished');
+
+  await getNotifications(page).getByText('finished charging').click();
+
+  await expect(page.getByRole('heading', { name: 'Session', exact: true })).toBeVisible();
+  await expect(page).toHaveURL(/charges\/[0-9a-f-]{36}/);
+});
+
 test('an alert raised while the app is closed is shown at the next launch only', async ({
   page,
   app,

@@ -18,6 +18,9 @@ function NativeWebView({ url, accessibilityLabel, shouldNavigate, onLoad, onErro
       onShouldStartLoadWithRequest={(request) => request.isTopFrame === false || shouldNavigate(request.url)}
       onLoad={onLoad}
       onError={onError}
+      // The system can end the page's process while the user is in an authenticator app, which leaves the view blank.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
     />
   );
 }

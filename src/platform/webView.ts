@@ -10,7 +10,7 @@ export interface WebViewProps {
 }
 
 export interface WebBrowser {
-  /** An embedded page that keeps no cookies after it unmounts. */
+  /** An embedded page that starts without cookies. */
   WebView: ComponentType<WebViewProps>;
   /** Opens url in the app that claims it, or else in the system browser. */
   openUrl: (url: string) => Promise<void>;
