@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -145,13 +147,25 @@ test('the live connection is closed in the background and reopened in the foregr
   expect([wasConnectedInBackground, live.isConnected]).toEqual([false, true]);
 });
 
-test('a deep link opens its tab and selects its car', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('joulebook://trips?car=car-2');
+describe('a link that launched the app', () => {
+  afterEach(() => jest.mocked(Linking.getInitialURL).mockResolvedValue(null));
 
-  await renderApp();
+  test('opens its tab and selects its car', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue('joulebook://trips?car=car-2');
 
-  expect(await findTab('Trips')).toBeSelected();
-  expect(useSelectedCarStore.getState().carId).toBe('car-2');
+    await renderApp();
+
+    expect(await findTab('Trips')).toBeSelected();
+    expect(useSelectedCarStore.getState().carId).toBe('car-2');
+  });
+
+  test('opens its tab when the system is slow to report it', async () => {
+    jest.mocked(Linking.getInitialURL).mockImplementation(() => setTimeout(500, 'joulebook://trips'));
+
+    await renderApp();
+
+    expect(await findTab('Trips')).toBeSelected();
+  });
 });
 
 test.each([

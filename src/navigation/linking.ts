@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import { detailScreens } from './screens';
 import { tabs } from './tabs';
@@ -10,6 +11,8 @@ function getPaths(screens: Record<string, { path?: string }>): Record<string, st
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['joulebook://'],
+  // The default drops the link after 150 ms, which a cold start on a slow phone can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Back from a linked detail screen leads to the tabs.
     initialRouteName: 'Tabs',
