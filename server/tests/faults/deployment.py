@@ -70,7 +70,7 @@ class Deployment:
     def _build_environment(self):
         tesla_variables = convert_settings_to_environment(self.tesla_settings)
         return {f"TESLA_{name}": value for name, value in tesla_variables.items()} | {
-            "PATH": str(Path(sys.executable).parent),
+            "PATH": str(Path(sys.executable).absolute().parent),
             "PYTHONUNBUFFERED": "1",
             "TMPDIR": str(self.directory),
             "GUNICORN_CMD_ARGS": f"--bind {LOOPBACK_HOST}:{self.api_port}",
