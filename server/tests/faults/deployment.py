@@ -46,7 +46,9 @@ class Deployment:
 
     def create_process(self, name, command, omitted_variable=None):
         environment = {key: value for key, value in self.environment.items() if key != omitted_variable}
-        return ChildProcess(command.split(), environment, self.directory, self.directory / f"{name}.log")
+        # `poetry -C server install` gives the console scripts a relative shebang, which fails in another directory.
+        arguments = [sys.executable, "-m", *command.split()]
+        return ChildProcess(arguments, environment, self.directory, self.directory / f"{name}.log")
 
     def start_stopped_processes(self):
         for process in self.processes.values():
@@ -70,7 +72,7 @@ class Deployment:
     def _build_environment(self):
         tesla_variables = convert_settings_to_environment(self.tesla_settings)
         return {f"TESLA_{name}": value for name, value in tesla_variables.items()} | {
-            "PATH": str(Path(sys.executable).absolute().parent),
+            "PATH": str(Path(sys.executable).parent),
             "PYTHONUNBUFFERED": "1",
             "TMPDIR": str(self.directory),
             "GUNICORN_CMD_ARGS": f"--bind {LOOPBACK_HOST}:{self.api_port}",
