@@ -64,7 +64,7 @@ test('Reconnect restores an expired link and keeps the car', async ({ page, app,
   await signInWithTesla(page, user.email);
 
   await expect(page.getByText('Aurora is reconnected')).toBeVisible();
-  await expect(page.getByText("Aurora's link has expired")).toBeHidden();
+  await expect(page.getByText('Aurora’s link has expired')).toBeHidden();
   await expect.poll(listCars).toMatchObject([{ id: user.carId, status: 'linked', isRecording: true }]);
 });
 

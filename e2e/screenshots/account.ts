@@ -32,7 +32,7 @@ test('paywall without purchases', async ({ page, app, server, capture }) => {
     await route.fulfill({ response, json: { ...(await response.json()), arePurchasesAvailable: false } });
   });
   await app.open(await server.createUser({ subscription: 'expired' }));
-  await expect(page.getByText("Purchases aren't available")).toBeVisible();
+  await expect(page.getByText('Purchases aren’t available')).toBeVisible();
   await capture('paywall-unavailable');
 });
 

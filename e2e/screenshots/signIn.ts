@@ -24,14 +24,14 @@ test('code entry', async ({ page, app, server, capture, allowConsoleError }) => 
 
   const code = await server.getSignInCode('driver@example.com');
   await codeField.fill(code === '000000' ? '111111' : '000000');
-  await expect(page.getByText("That code isn't right")).toBeVisible();
+  await expect(page.getByText('That code isn’t right')).toBeVisible();
   await capture('code-entry-wrong');
 });
 
 test('account that cannot load', async ({ page, app, user, capture }) => {
   await app.failRequests('/account', 500);
   await app.open(user);
-  await expect(page.getByText("Can't open your logbook")).toBeVisible();
+  await expect(page.getByText('Can’t open your logbook')).toBeVisible();
   await capture('account-error');
 });
 

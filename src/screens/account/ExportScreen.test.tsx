@@ -58,7 +58,7 @@ test('an interrupted download shares no file', async () => {
 
   await pressButton(/^Create/);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/didn't finish/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/didn’t finish/);
   expect(files.sharedFiles).toEqual([]);
 });
 

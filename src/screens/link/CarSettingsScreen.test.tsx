@@ -26,11 +26,11 @@ test.each([
   ['key_limit_reached', 'No room for the virtual key'],
   ['streaming_disabled', 'Data streaming is off'],
   ['max_configs', 'Too many apps use this car'],
-  ['rejected', "Tesla hasn't set this car up"],
+  ['rejected', 'Tesla hasn’t set this car up'],
   ['not_in_account', 'No longer in your Tesla account'],
   ['unlinked', 'Linked to another account'],
   ['subscription_lapsed', 'Recording is paused'],
-  ['token_expired', "Aurora's link has expired"],
+  ['token_expired', 'Aurora’s link has expired'],
 ] as const)('explains the status %s', async (status, expectedText) => {
   await renderCarSettings(buildCarLink({ status }));
 
@@ -40,12 +40,12 @@ test.each([
 test('says when Tesla withholds the location', async () => {
   await renderCarSettings(buildCarLink({ isLocationScopeMissing: true }));
 
-  expect(await screen.findByText("Tesla isn't sharing location")).toBeOnTheScreen();
+  expect(await screen.findByText('Tesla isn’t sharing location')).toBeOnTheScreen();
 });
 
 test('opens Reconnect for an expired link', async () => {
   const { getCurrentRoute } = await renderCarSettings(buildCarLink({ status: 'token_expired' }));
-  await screen.findByText("Aurora's link has expired");
+  await screen.findByText('Aurora’s link has expired');
 
   await userEvent.press(screen.getAllByRole('button', { name: 'Reconnect' })[0]!);
 

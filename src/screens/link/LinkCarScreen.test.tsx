@@ -62,7 +62,7 @@ describe('authorization', () => {
 
     await signInWithTesla(`${TEST_REDIRECT_URI}?error=access_denied`);
 
-    expect(await screen.findByText(/Tesla didn't grant access/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Tesla didn’t grant access/)).toBeOnTheScreen();
   });
 
   test('explains a link that leaves Tesla', async () => {
@@ -110,7 +110,7 @@ describe('choosing cars', () => {
     ['unsupported_hardware', 'Its computer is too old to stream data.'],
     ['unsupported_firmware', 'Install the latest update in the car.'],
     ['unsupported_model', 'Only Model S, 3, X, Y and Cybertruck work.'],
-    ['not_owner', "You're a driver of this car. Only its owner can link it."],
+    ['not_owner', 'You’re a driver of this car. Only its owner can link it.'],
   ] as const)('disables a car with %s and gives the reason', async (eligibility, expectedReason) => {
     await renderLinkCar({ vehicles: [buildTeslaVehicle('Old Blue', { eligibility, isLinkable: false })] });
 
@@ -134,7 +134,7 @@ describe('choosing cars', () => {
     const { api } = await renderLinkCar({ vehicles: [comet] });
     api.fail('get', VEHICLES_PATH, 503, { code: 'tesla_unavailable' });
     await signInWithTesla();
-    await screen.findByText(/Tesla isn't answering/);
+    await screen.findByText(/Tesla isn’t answering/);
     api.recover();
 
     await pressButton('Retry');
@@ -204,7 +204,7 @@ describe('setup', () => {
 
     await pressButton('Check again');
 
-    expect(await screen.findByText(/doesn't report the switch as on yet/)).toBeOnTheScreen();
+    expect(await screen.findByText(/doesn’t report the switch as on yet/)).toBeOnTheScreen();
     expect(screen.getByText('In the car, open Controls › Safety.')).toBeOnTheScreen();
   });
 });

@@ -36,7 +36,7 @@ test('clears a wrong code and says so', async () => {
 
   await enterCode('000000');
 
-  expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+  expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
 });
 

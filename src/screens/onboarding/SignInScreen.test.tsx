@@ -49,6 +49,6 @@ test('keeps the address when the request fails offline', async () => {
 
   await submitEmail('driver@example.com');
 
-  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('driver@example.com');
 });

@@ -83,12 +83,12 @@ describe('after an expiry', () => {
   test('the release says that purchases are not available', async () => {
     await renderPaywall(EXPIRED_ENTITLEMENT, RELEASE_ADAPTERS);
 
-    expect(screen.getByText("Purchases aren't available")).toBeOnTheScreen();
+    expect(screen.getByText('Purchases aren’t available')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
   });
 
   test.each([
-    ['failNextPurchase', /didn't go through/],
+    ['failNextPurchase', /didn’t go through/],
     ['cancelNextPurchase', /Purchase cancelled/],
   ] as const)('%s is explained, and sends no receipt', async (command, expectedMessage) => {
     const { api, billing } = await renderPaywall(EXPIRED_ENTITLEMENT);

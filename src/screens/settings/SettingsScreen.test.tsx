@@ -44,7 +44,7 @@ describe('Settings', () => {
 
     await pickOption('Distance', 'mi');
 
-    expect(await screen.findByText("Your units weren't changed", { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(await screen.findByText('Your units weren’t changed', { includeHiddenElements: true })).toBeOnTheScreen();
     expect(screen.getByText('km', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
