@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, useTheme } from '@/theme';
+import { layout, radius, spacing, useIsLargeText, useTheme } from '@/theme';
 import { triggerHaptic } from '@/utils/haptics';
 
 import { Text } from './Text';
@@ -22,9 +22,14 @@ export function SegmentedControl<Option extends string>({
   label,
 }: SegmentedControlProps<Option>): ReactElement {
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const selectedStyle = { backgroundColor: isDark ? colors.sliderTrack : colors.surface, borderColor: colors.border };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isLargeText && styles.row, { backgroundColor: colors.surfaceVariant }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -37,7 +42,11 @@ export function SegmentedControl<Option extends string>({
               triggerHaptic('selection');
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              isLargeText ? styles.stackedSegment : styles.inlineSegment,
+              isSelected && selectedStyle,
+            ]}
           >
             <Text variant="label" align="center" color={isSelected ? 'textPrimary' : 'onSurfaceVariant'}>
               {option.label}
@@ -50,10 +59,11 @@ export function SegmentedControl<Option extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radius.medium },
+  track: { padding: spacing.xs, borderRadius: radius.medium },
+  row: { flexDirection: 'row' },
+  inlineSegment: { flex: 1, minHeight: 36 },
+  stackedSegment: { minHeight: layout.minTouchTarget },
   segment: {
-    flex: 1,
-    minHeight: 36,
     justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: radius.small,

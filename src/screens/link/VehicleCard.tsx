@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TeslaVehicle } from '@/api/tesla/api';
 import { Button, Card, CarIllustration, Icon, StatusBadge, Text, Touchable } from '@/components';
-import { spacing, toneColorNames } from '@/theme';
+import { spacing, useIsLargeText, toneColorNames } from '@/theme';
 
 import { ISSUE_STYLES, isSetupIssue, type LinkIssue } from './linkIssues';
 import { isSelectable } from './useVehicleSelection';
@@ -69,13 +69,14 @@ export function VehicleCard({ vehicle, isSelected, onToggle, onSetUp }: VehicleC
 }
 
 function IssueRow({ name, issue, onSetUp }: { name: string; issue: LinkIssue; onSetUp(): void }): ReactElement {
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation('link');
   const { tone, icon, action } = ISSUE_STYLES[issue];
   const color = toneColorNames[tone].text;
   return (
     <View style={styles.issue}>
       <Icon name={icon} size={20} color={color} />
-      <View style={styles.lines}>
+      <View style={[styles.lines, isLargeText && styles.wideLines]}>
         <Text variant="label" color={color}>
           {t(`issues.${issue}.title`, { name })}
         </Text>
@@ -111,8 +112,11 @@ const styles = StyleSheet.create({
   illustration: { alignItems: 'center' },
   dimmed: { opacity: 0.45 },
   lines: { flex: 1 },
+  // Wraps the button to its own line.
+  wideLines: { minWidth: '80%' },
   issue: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
