@@ -10,6 +10,9 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
+// The demo takes its units from the region, and Ireland's are metric.
+test.use({ locale: 'en-IE' });
+
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await enterDemo(page);

@@ -104,6 +104,14 @@ describe('account', () => {
     expect((await account.getAccount()).units).toEqual(units);
   });
 
+  it('words the checks in the changed units', async () => {
+    const { account, checks } = createDemoApi(dataset);
+
+    await account.updateAccount({ units: { distance: 'mi', temp: 'F', pressure: 'psi' } });
+
+    expect((await checks.getChecks()).cars[0]!.answers.battery.online.report).toMatch(/\d miles/);
+  });
+
   it('refuses any other change', async () => {
     await expect(api.account.updateAccount({ timezone: 'Asia/Tokyo' })).rejects.toMatchObject({ code: 'read_only' });
   });

@@ -41,7 +41,8 @@ class DemoLogbook(ApiModel):
     car: CarResponse
     snapshot: Snapshot
     links: CarLinkList
-    checks_by_hour_cycle: dict[str, Checks]
+    checks_by_format: dict[str, Checks]
+    """By hour cycle, distance unit and pressure unit, as in "h23 km bar"."""
     tariffs: TariffList
     trips: list[TripSummary]
     tags: list[str]

@@ -122,9 +122,9 @@ class Itinerary:
         self._drive_to("Home", ["family"])
 
     def _simulate_last_day(self, day: date) -> None:
-        """The charge starts at the peak price and continues off-peak."""
+        """The charge starts at the peak price and continues off-peak. Reconnecting reports every field anew."""
         self._commute(day, "Old Town")
-        self._car.park(until=END_AT - timedelta(minutes=104)).charge(90, minutes=1).wait(until=END_AT)
+        self._car.park(until=END_AT - timedelta(minutes=104)).charge(90, minutes=1).wait(until=END_AT).reconnect()
 
     def _stage_alert(self, remaining_day_count: int) -> None:
         """Cause alerts that daily use does not, on days without a drive."""

@@ -1,5 +1,7 @@
 """Reads the demo account through the HTTP API, as the app does."""
 
+from itertools import product
+
 from flask import Flask
 
 from dev.demo.dataset import Json
@@ -46,6 +48,15 @@ def fetch_charge_list(client: ApiClient, car_id: str) -> Json:
     }
 
 
+def fetch_checks(client: ApiClient) -> Json:
+    """The server words the answers, so they are recorded in each format. The account ends up metric again."""
+    checks_by_format = {}
+    for hour_cycle, distance, pressure in product(("h12", "h23"), ("mi", "km"), ("psi", "bar")):
+        client.send_request("PATCH", "/account", {"units": {"distance": distance, "temp": "C", "pressure": pressure}})
+        checks_by_format[f"{hour_cycle} {distance} {pressure}"] = client.fetch_json("/checks", hourCycle=hour_cycle)
+    return checks_by_format
+
+
 def fetch_links(client: ApiClient) -> Json:
     """Leave out the fake Tesla's address. A car whose key is paired does not use it."""
     links = client.fetch_json("/tesla/links")
@@ -66,7 +77,7 @@ def fetch_logbook(client: ApiClient, now: str) -> Json:
         "car": car,
         "snapshot": fetch_json(f"/cars/{car_id}/snapshot"),
         "links": fetch_links(client),
-        "checksByHourCycle": {cycle: fetch_json("/checks", hourCycle=cycle) for cycle in ("h12", "h23")},
+        "checksByFormat": fetch_checks(client),
         "tariffs": fetch_json("/tariffs"),
         "trips": client.fetch_items("/trips", carId=car_id),
         "tags": fetch_json("/trips/tags", carId=car_id)["items"],
