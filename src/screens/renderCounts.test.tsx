@@ -58,6 +58,17 @@ describe('a live update', () => {
     expect(onMapRender).toHaveBeenCalledTimes(expectedRenderCount);
   });
 
+  test('of the charge level renders no other tile', async () => {
+    const live = await renderLiveScreen(<CarScreen />);
+    await screen.findByText('Munich');
+    const trackers = ['Lock', 'Software', 'Windows', 'Tires'].map(trackRenders);
+
+    await act(() => live.emit('snapshot', { carId: TEST_CAR_ID, snapshot: buildSnapshot({ socPct: 51 }) }));
+
+    await screen.findByText('51 %');
+    expect(trackers.map((hasRendered) => hasRendered())).toEqual([false, false, false, false]);
+  });
+
   test('of the trip in progress renders its row and no other', async () => {
     const currentTrip = buildTrip({ endAt: null });
     addTripRoutes(api, [currentTrip, buildTrip({ id: 'trip-2', startAt: '2026-10-01T08:00:00Z', endAddr: 'Work' })]);

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,7 +46,13 @@ function getPartStatus({ value, isFault }: CornerReading): PartStatus {
 }
 
 /** Four readings around the car's top view, or in a list with large text. */
-export function CornerTile({ part, icon, title, readings, source }: CornerTileProps): ReactElement {
+export const CornerTile = memo(function CornerTile({
+  part,
+  icon,
+  title,
+  readings,
+  source,
+}: CornerTileProps): ReactElement {
   const { formatAge } = useFormatters();
   const now = useNow();
   const isLargeText = useIsLargeText();
@@ -89,7 +96,7 @@ export function CornerTile({ part, icon, title, readings, source }: CornerTilePr
       )}
     </StatusTile>
   );
-}
+}, isEqual);
 
 interface ReadingProps extends CornerReading {
   align: 'left' | 'right';
