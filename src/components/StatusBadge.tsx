@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, spacing, toneColorNames, useTheme, type Tone } from '@/theme';
+import { radius, spacing, toneColorNames, useTheme, useIsLargeText, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pulse } from './Pulse';
@@ -32,11 +32,12 @@ interface StatusBadgeProps {
 export function StatusBadge({ label, tone = 'neutral', icon, dot, pulsing, style }: StatusBadgeProps): ReactElement {
   const { colors } = useTheme();
   const { container, text } = toneColorNames[tone];
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.badge, { backgroundColor: colors[container] }, style]}>
       {(dot || pulsing) && <StatusDot tone={tone} pulsing={pulsing} />}
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="caption" weight="semibold" color={text} numberOfLines={1} style={styles.label}>
+      <Text variant="caption" weight="semibold" color={text} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
         {label}
       </Text>
     </View>

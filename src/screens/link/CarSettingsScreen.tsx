@@ -98,5 +98,5 @@ function CarDetails({ car }: { car: Car }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });
