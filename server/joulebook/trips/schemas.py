@@ -2,6 +2,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
+from typing_extensions import TypedDict
 
 from joulebook.api.pagination import PageQuery
 from joulebook.api.schemas import (
@@ -59,13 +60,20 @@ class TripUpdate(RequestBody):
     note: Annotated[str, Field(max_length=MAX_NOTE_LENGTH), StorableText] | None = None
 
 
-class OutlinePoint(ApiModel):
+IsAfterGap = Annotated[bool, Field(description="Data is missing between the previous point and this one")]
+
+
+# Not a model, because a page has up to 2,400 of them and model instances would dominate its response time.
+class OutlinePoint(TypedDict):
     lat: float
     lon: float
-    is_after_gap: bool = Field(description="Data is missing between the previous point and this one")
+    is_after_gap: IsAfterGap
 
 
-class RoutePoint(OutlinePoint):
+class RoutePoint(ApiModel):
+    lat: float
+    lon: float
+    is_after_gap: IsAfterGap
     t: Timestamp
     speed: float | None = Field(description="km/h")
     soc: float | None
