@@ -2,7 +2,7 @@ import { pickValue, recordChargeAway, startChargeAt } from './support/charges';
 import { expect, test } from './support/fixtures';
 
 test(
-  '6. 10 kWh from 20:00 to 22:00, at 0.40 until 21:00 and 0.20 afterwards, costs 3.00',
+  '10 kWh from 20:00 to 22:00, at 0.40 until 21:00 and 0.20 afterwards, costs 3.00',
   { tag: '@acceptance' },
   async ({ page, app, server }) => {
     const user = await server.createUser({ tariffs: [], cars: [{ socPct: 40 }] });
@@ -27,7 +27,7 @@ test(
 );
 
 test(
-  '7. a session without a tariff shows "Set a tariff", and adding one fills in its cost',
+  'a session without a tariff shows "Set a tariff", and adding one fills in its cost',
   { tag: '@acceptance' },
   async ({ page, app, server }) => {
     const user = await server.createUser({ tariffs: [], cars: [{ socPct: 40 }] });

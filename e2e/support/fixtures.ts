@@ -5,7 +5,7 @@ import { DevServer, type DevUser } from './DevServer';
 import { type CaptureOptions, captureVariants } from './screenshots';
 
 /** Every test starts on Wednesday 14 October 2026, 14:00 in Berlin. */
-export const START_TIME = new Date('2026-10-14T12:00:00Z');
+const START_TIME = new Date('2026-10-14T12:00:00Z');
 
 interface Fixtures {
   /** Any other console error or uncaught exception fails the test. Chromium logs each 4xx and 5xx as one. */

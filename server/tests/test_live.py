@@ -97,4 +97,5 @@ def test_open_socket_renews_its_connection(connect_socket, user, monkeypatch):
     connect_socket(create_token(user))
 
     first_expires_at = db.session.scalar(expiry_query)
-    wait_until(lambda: db.session.scalar(expiry_query) > first_expires_at, "a renewal", RECEIVE_TIMEOUT_SECONDS)
+    wait_until(lambda: db.session.scalar(expiry_query) != first_expires_at, "a renewal", RECEIVE_TIMEOUT_SECONDS)
+    assert db.session.scalar(expiry_query) > first_expires_at

@@ -5,7 +5,7 @@ import { subscribeCacheToLiveEvents } from '@/api/live/cacheUpdates';
 import { useServices } from '@/services';
 import { recordSync, useConnectionStore } from '@/store/connection';
 
-export const UNREACHABLE_RETRY_INTERVAL_MS = 20_000;
+const UNREACHABLE_RETRY_INTERVAL_MS = 20_000;
 
 /** Holds the live connection while the app is in the foreground, and retries a server that did not respond. */
 export function useLiveUpdates(): void {

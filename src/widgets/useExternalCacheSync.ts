@@ -8,7 +8,7 @@ import { useSelectedCarStore } from '@/store/selectedCar';
 import { markExternalCachesStale, writeExternalCaches } from './externalCaches';
 
 /** A driving car sends several updates a second; those within this interval share one request. */
-export const REFETCH_INTERVAL_MS = 3_000;
+const REFETCH_INTERVAL_MS = 3_000;
 
 function reportFailure(error: unknown): void {
   console.warn('Failed to update the widgets, Live Activity or background task', error);

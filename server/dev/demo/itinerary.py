@@ -78,13 +78,13 @@ class Itinerary:
     def _simulate_day(self, day: date) -> None:
         if day.weekday() in OFFICE_WEEKDAYS:
             has_errand = self._random.random() < ERRAND_PROBABILITY
-            self._commute(day, self._random.choice(ERRAND_DESTINATIONS) if has_errand else None)
+            self._simulate_commute(day, self._random.choice(ERRAND_DESTINATIONS) if has_errand else None)
         elif day.weekday() == SATURDAY and self._random.random() < AIRPORT_PROBABILITY:
             self._visit_airport()
         elif day.weekday() == SATURDAY:
-            self._visit(self._random.choice(ERRAND_DESTINATIONS), ["errands"], hours=1.5)
+            self._simulate_visit(self._random.choice(ERRAND_DESTINATIONS), ["errands"], hours=1.5)
         elif day.weekday() == SUNDAY:
-            self._visit(self._random.choice(OUTING_DESTINATIONS), ["family"], hours=self._random.uniform(3, 5))
+            self._simulate_visit(self._random.choice(OUTING_DESTINATIONS), ["family"], hours=self._random.uniform(3, 5))
 
     def _charge_at_home(self, day: date) -> None:
         if self._random.random() < SCHEDULED_CHARGE_PROBABILITY:
@@ -97,9 +97,9 @@ class Itinerary:
         vehicle.capacity_kwh = capacity_kwh
 
     def _visit_airport(self) -> None:
-        self._visit("Airport", ["family", "travel"], hours=0.6)
+        self._simulate_visit("Airport", ["family", "travel"], hours=0.6)
 
-    def _commute(self, day: date, errand_destination: str | None) -> None:
+    def _simulate_commute(self, day: date, errand_destination: str | None) -> None:
         self._drive_to("Work", ["work"])
         self._park_until(day, hour=17.3)
         if errand_destination:
@@ -107,7 +107,7 @@ class Itinerary:
             self._car.park(minutes=self._random.randint(25, 70))
         self._drive_to("Home", ["errands" if errand_destination else "work"])
 
-    def _visit(self, destination: str, tags: list[str], hours: float) -> None:
+    def _simulate_visit(self, destination: str, tags: list[str], hours: float) -> None:
         self._drive_to(destination, tags)
         self._car.park(hours=hours)
         if (destination, "Supercharger") in ROUTES and self._car.vehicle.soc_pct < FAST_CHARGE_THRESHOLD_PCT:
@@ -123,7 +123,7 @@ class Itinerary:
 
     def _simulate_last_day(self, day: date) -> None:
         """The charge starts at the peak price and continues off-peak. Reconnecting reports every field anew."""
-        self._commute(day, "Old Town")
+        self._simulate_commute(day, "Old Town")
         self._car.park(until=END_AT - timedelta(minutes=104)).charge(90, minutes=1).wait(until=END_AT).reconnect()
 
     def _stage_alert(self, remaining_day_count: int) -> None:

@@ -54,7 +54,7 @@ class Routine:
         self._park_until(day, hour=7.5 if is_weekday else 9.5)
         start_day(car, day, self._random)
         if is_weekday:
-            self._commute(day)
+            self._simulate_commute(day)
         elif self._sample_event(ROAD_TRIP_PROBABILITY):
             self._take_road_trip()
         else:
@@ -64,7 +64,7 @@ class Routine:
             self._charge_at_home(day)
         car.park(until=datetime.combine(day + timedelta(days=1), time(6), self._timezone))
 
-    def _commute(self, day: date) -> None:
+    def _simulate_commute(self, day: date) -> None:
         self._drive_to(self._work)
         self._park_until(day, hour=17)
         if self._sample_event(ERRAND_PROBABILITY):

@@ -28,7 +28,7 @@ def estimate_finish_time(
     """Extrapolate from the last of readings (oldest first). Return None at 0 kW or beyond MAX_TIME_TO_FINISH."""
     if not readings or readings[-1].power_kw <= 0:
         return None
-    power_kw, window_hours = _average_recent_power(readings)
+    power_kw, window_hours = _calculate_recent_power(readings)
     if is_dc:
         window_soc_delta = power_kw * window_hours / capacity_kwh * 100
         hours = _integrate_dc_hours(power_kw, soc - window_soc_delta / 2, soc, limit_soc, capacity_kwh)
@@ -39,7 +39,7 @@ def estimate_finish_time(
     return readings[-1].at + timedelta(seconds=round(hours * 3600))
 
 
-def _average_recent_power(readings: Sequence[PowerReading]) -> tuple[float, float]:
+def _calculate_recent_power(readings: Sequence[PowerReading]) -> tuple[float, float]:
     """Return the time-weighted mean kW and its duration in hours. Pauses are left out, since power flows again."""
     window_start_at = readings[-1].at - POWER_WINDOW
     first_index = max(0, bisect_right(readings, window_start_at, key=lambda reading: reading.at) - 1)

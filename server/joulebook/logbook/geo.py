@@ -4,6 +4,7 @@ import math
 from typing import NamedTuple
 
 EARTH_RADIUS_KM = 6371.0088
+KM_PER_MILE = 1.609344
 HOME_RADIUS_KM = 0.15
 
 

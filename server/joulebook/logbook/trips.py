@@ -67,13 +67,13 @@ def _record_motion(state: LogbookState, trip: TripDraft, record: Record, odomete
         return
     if signals.speed_kmh or odometer_advance_km:
         trip.last_movement_at = record.at
-    _average_temperature(trip, state.signals.outside_temp_c, record.at - trip.cursor.motion_at)
+    _update_mean_temperature(trip, state.signals.outside_temp_c, record.at - trip.cursor.motion_at)
     track_motion(trip, record, odometer_advance_km, state.signals.soc_pct)
     if trip.start_place.position is None and signals.position:
         trip.start_place = get_place(state)
 
 
-def _average_temperature(trip: TripDraft, temp_c: float | None, duration_seconds: float) -> None:
+def _update_mean_temperature(trip: TripDraft, temp_c: float | None, duration_seconds: float) -> None:
     if temp_c is None:
         return
     trip.temp_duration_seconds += duration_seconds

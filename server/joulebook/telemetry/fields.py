@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from typing import Literal, NamedTuple, get_args
 
+from joulebook.logbook.geo import KM_PER_MILE
 from joulebook.logbook.signals import ChargeState, Gear
 from joulebook.telemetry.values import (
     create_enum_parser,
@@ -14,8 +15,6 @@ from joulebook.telemetry.values import (
     parse_tires,
     parse_version,
 )
-
-KM_PER_MILE = 1.609344
 
 
 class Field(NamedTuple):

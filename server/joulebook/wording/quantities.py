@@ -5,8 +5,9 @@ from decimal import Decimal
 
 from babel.numbers import format_currency, format_decimal
 
+from joulebook.logbook.geo import KM_PER_MILE
+
 LOCALE = "en_US"
-KM_PER_MILE = 1.609344
 PSI_PER_BAR = 14.503774
 
 

@@ -15,15 +15,15 @@ def user(app):
 
 
 @pytest.fixture
-def purchase(app, client):
+def submit_purchase(app, client):
     app.extensions["services"] = replace(app.extensions["services"], purchase_verifier=FakePurchaseVerifier())
 
-    def purchase(day_count, state="active"):
+    def submit_purchase(day_count, state="active"):
         expires_at = (START_TIME + timedelta(days=day_count)).isoformat()
         receipt = json.dumps({"plan": "monthly", "state": state, "expires_at": expires_at})
         return client.put("/subscription/purchase", json={"receipt": receipt})
 
-    return purchase
+    return submit_purchase
 
 
 def start_trial(client):
@@ -74,25 +74,25 @@ def test_client_cannot_grant_a_paid_state_without_a_verifier(client):
     assert response.json["code"] == "purchases_unavailable"
 
 
-@pytest.mark.usefixtures("purchase")
+@pytest.mark.usefixtures("submit_purchase")
 def test_unconfirmed_receipt_is_refused(client):
     assert client.put("/subscription/purchase", json={"receipt": "forged"}).json["code"] == "receipt_invalid"
 
 
-def test_verified_purchase_replaces_the_trial(client, purchase):
+def test_verified_purchase_replaces_the_trial(client, submit_purchase):
     start_trial(client)
 
-    assert purchase(day_count=30).json["subscription"]["state"] == "active"
+    assert submit_purchase(day_count=30).json["subscription"]["state"] == "active"
 
 
-def test_grace_period_is_entitled(purchase):
-    assert purchase(day_count=3, state="grace").json["isEntitled"] is True
+def test_grace_period_is_entitled(submit_purchase):
+    assert submit_purchase(day_count=3, state="grace").json["isEntitled"] is True
 
 
-def test_old_receipt_does_not_shorten_the_subscription(purchase):
-    purchase(day_count=30)
+def test_old_receipt_does_not_shorten_the_subscription(submit_purchase):
+    submit_purchase(day_count=30)
 
-    assert purchase(day_count=-1).json["isEntitled"] is True
+    assert submit_purchase(day_count=-1).json["isEntitled"] is True
 
 
 def test_grant_command_adds_to_the_remaining_time(app, client):

@@ -19,13 +19,13 @@ def simulator(car):
 def fetch_car_check(client, clock, simulator):
     """Return a function that processes the simulator's records and requests the first car's check."""
 
-    def fetch(query=""):
+    def fetch_check(query=""):
         clock.advance_time(seconds=(simulator.now - clock.get_now()).total_seconds())
         ingest_messages(encode_messages(simulator.take_records()))
         process_due_cars()
         return client.get(f"/checks{query}").json["cars"][0]
 
-    return fetch
+    return fetch_check
 
 
 def test_sleeping_car_is_answered_from_the_cache(simulator, fetch_car_check):

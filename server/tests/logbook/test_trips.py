@@ -3,10 +3,10 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from dev.simulator import DEFAULT_HOME, CarSimulator
+from dev.simulator.telemetry import KM_PER_MILE
 from joulebook.logbook.series import parse_points
 from tests.folding import build_logbook
 
-KM_PER_MILE = 1.609344
 WORK = (48.14, 11.56)
 
 

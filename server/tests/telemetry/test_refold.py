@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 from decimal import Decimal
 from random import Random
 
@@ -7,6 +7,7 @@ from hypothesis import HealthCheck, example, given, settings
 from hypothesis import strategies as st
 
 from dev.simulator import CarSimulator
+from dev.simulator.batches import get_created_at
 from joulebook.cars.snapshots import build_snapshot
 from joulebook.database import db
 from joulebook.telemetry.models import TelemetryRecord
@@ -40,10 +41,6 @@ def describe_logbook(car, now):
         "sessions": [get_columns(session) for session in load_sessions(car)],
         "snapshot": build_snapshot(car, now).model_dump(exclude={"car_id"}),
     }
-
-
-def get_created_at(record):
-    return datetime.fromisoformat(record["createdAt"])
 
 
 def split_records(records, first_at, last_at):

@@ -22,7 +22,7 @@ export function useSelectedCar(): Car | undefined {
   return cars?.find((car) => car.id === carId) ?? cars?.[0];
 }
 
-export function getSnapshotQueryOptions(api: LogbookApi, carId: string) {
+function getSnapshotQueryOptions(api: LogbookApi, carId: string) {
   return queryOptions({ queryKey: queryKeys.snapshot(carId), queryFn: () => api.cars.getSnapshot(carId) });
 }
 

@@ -7,7 +7,7 @@ import { type ApiError, toApiError } from '../errors';
 import type { ApiPath, HttpMethod, RequestInput, ResponseBody } from './operations';
 import { streamAdapter } from './streamAdapter';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 2;
 const RETRY_DELAY_FACTOR_MS = 250;
 /** A longer Retry-After, such as a sign-in lockout, is reported instead of awaited. */

@@ -6,7 +6,7 @@ import { useServices } from '@/services';
 
 import { useAccount } from '../account/hooks';
 
-export const REPORT_INTERVAL_MS = 60_000;
+const REPORT_INTERVAL_MS = 60_000;
 
 /**
  * Counts views by route name while the user gives usage consent, and reports them every REPORT_INTERVAL_MS and when

@@ -1,10 +1,9 @@
 export { BarChart, type BarGroup } from './BarChart';
 export { ChartLegend, type LegendItem } from './ChartLegend';
-export { useCursorTarget, type Cursor } from './cursor';
+export { useCursorTarget } from './cursor';
 export { GapCaption } from './GapCaption';
-export { getGapEndpoints, splitAtGaps } from './gaps';
-export { LineChart, type LineChartProps } from './LineChart';
+export { getGapEndpoints } from './gaps';
+export { LineChart } from './LineChart';
 export { StackedBar, type StackedSegment } from './StackedBar';
-export type { ChartPoint, Interval, MarginPoint, PeriodBand } from './types';
+export type { ChartPoint, Interval, MarginPoint } from './types';
 export { useRevealProgress } from './useRevealProgress';
-export { useScrubGesture } from './useScrubGesture';

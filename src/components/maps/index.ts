@@ -1,4 +1,3 @@
 export { HOME_RADIUS_METERS, HomeMap } from './HomeMap';
 export { LocationMap } from './LocationMap';
-export type { RoutePoint } from './replayPose';
 export { RouteMap } from './RouteMap';

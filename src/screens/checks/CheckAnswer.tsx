@@ -18,7 +18,7 @@ import { resolveCheck } from './resolveCheck';
 import { SpokenText } from './SpokenText';
 
 /** After this time without a response, the saved copy answers. Siri's intents use the same timeout. */
-export const RESPONSE_TIMEOUT_MS = 4_000;
+const RESPONSE_TIMEOUT_MS = 4_000;
 const SKELETON_HEIGHT = 200;
 
 function useHasElapsed(durationMs: number): boolean {
