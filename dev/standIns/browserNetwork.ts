@@ -2,11 +2,11 @@ import type { Network } from '@/platform/network';
 
 export const browserNetwork: Network = {
   subscribe(listener) {
-    const notify = () => listener(navigator.onLine);
+    const notifyListener = () => listener(navigator.onLine);
     const subscription = new AbortController();
-    window.addEventListener('online', notify, { signal: subscription.signal });
-    window.addEventListener('offline', notify, { signal: subscription.signal });
-    notify();
+    window.addEventListener('online', notifyListener, { signal: subscription.signal });
+    window.addEventListener('offline', notifyListener, { signal: subscription.signal });
+    notifyListener();
     return () => subscription.abort();
   },
 };

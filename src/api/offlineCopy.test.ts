@@ -1,18 +1,23 @@
 import { dehydrate, hydrate, type QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 
-import { MAX_OFFLINE_COPY_BYTES, MAX_OFFLINE_PAGE_COUNT, offlineCopyOptions, serializeOfflineCopy } from './offlineCopy';
+import {
+  MAX_OFFLINE_COPY_BYTES,
+  MAX_OFFLINE_PAGE_COUNT,
+  offlineCopyOptions,
+  serializeOfflineCopy,
+} from './offlineCopy';
 import { createQueryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 
-function serialize(queryClient: QueryClient) {
+function serializeCache(queryClient: QueryClient) {
   const clientState = dehydrate(queryClient, offlineCopyOptions.dehydrateOptions);
   return serializeOfflineCopy({ buster: '', timestamp: 1, clientState });
 }
 
-function restore(queryClient: QueryClient) {
+function restoreCache(queryClient: QueryClient) {
   const restoredClient = createQueryClient();
-  hydrate(restoredClient, JSON.parse(serialize(queryClient)).clientState);
+  hydrate(restoredClient, JSON.parse(serializeCache(queryClient)).clientState);
   return restoredClient;
 }
 
@@ -22,7 +27,7 @@ test('never exceeds the size limit, counted in UTF-8 bytes', () => {
       const queryClient = createQueryClient();
       lengths.forEach((length, index) => queryClient.setQueryData(['note', index], '€'.repeat(length)));
 
-      expect(Buffer.byteLength(serialize(queryClient))).toBeLessThanOrEqual(MAX_OFFLINE_COPY_BYTES);
+      expect(Buffer.byteLength(serializeCache(queryClient))).toBeLessThanOrEqual(MAX_OFFLINE_COPY_BYTES);
     }),
     { seed: 1, numRuns: 15 },
   );
@@ -35,7 +40,7 @@ test('drops the oldest logbook query, and never the account, when full', () => {
   queryClient.setQueryData(['older'], largeText, { updatedAt: 2 });
   queryClient.setQueryData(['newer'], largeText, { updatedAt: 3 });
 
-  const restoredQueries = restore(queryClient).getQueryCache().getAll();
+  const restoredQueries = restoreCache(queryClient).getQueryCache().getAll();
 
   expect(restoredQueries.map((query) => query.queryKey)).toEqual([queryKeys.account, ['newer']]);
 });
@@ -46,7 +51,7 @@ test('keeps only the first pages of an endless list', () => {
   queryClient.setQueryData(['list'], { pages, pageParams: pages });
 
   const expectedPages = pages.slice(0, MAX_OFFLINE_PAGE_COUNT);
-  expect(restore(queryClient).getQueryData(['list'])).toEqual({ pages: expectedPages, pageParams: expectedPages });
+  expect(restoreCache(queryClient).getQueryData(['list'])).toEqual({ pages: expectedPages, pageParams: expectedPages });
 });
 
 test('keeps the data of a query whose refetch failed', async () => {
@@ -55,7 +60,7 @@ test('keeps the data of a query whose refetch failed', async () => {
 
   await queryClient.prefetchQuery({ queryKey: ['trip'], queryFn: () => Promise.reject(new Error()), staleTime: 0 });
 
-  expect(restore(queryClient).getQueryState(['trip'])).toMatchObject({ data: 'cached', status: 'success' });
+  expect(restoreCache(queryClient).getQueryState(['trip'])).toMatchObject({ data: 'cached', status: 'success' });
 });
 
 test('leaves out a query that opts out', async () => {
@@ -63,5 +68,5 @@ test('leaves out a query that opts out', async () => {
 
   await queryClient.prefetchQuery({ queryKey: ['secret'], queryFn: () => 'value', meta: { persist: false } });
 
-  expect(restore(queryClient).getQueryData(['secret'])).toBeUndefined();
+  expect(restoreCache(queryClient).getQueryData(['secret'])).toBeUndefined();
 });

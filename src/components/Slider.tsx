@@ -63,7 +63,7 @@ export function Slider({
     return nextValue;
   }
 
-  function jumpTo(rawValue: number): void {
+  function jumpToValue(rawValue: number): void {
     onSlidingStart?.();
     const nextValue = moveTo(rawValue);
     onSlidingComplete?.(nextValue);
@@ -79,7 +79,7 @@ export function Slider({
     onUpdate: (event) => void moveTo(getValueAt(event.x)),
     onDeactivate: () => onSlidingComplete?.(position.get()),
   });
-  const tap = useTapGesture({ runOnJS: true, onActivate: (event) => jumpTo(getValueAt(event.x)) });
+  const tap = useTapGesture({ runOnJS: true, onActivate: (event) => jumpToValue(getValueAt(event.x)) });
   const gesture = useCompetingGestures(pan, tap);
 
   const fillStyle = useAnimatedStyle(() => ({
@@ -101,7 +101,7 @@ export function Slider({
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) => {
             const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-            jumpTo(position.get() + direction * (step ?? span / DEFAULT_ACCESSIBILITY_STEP_COUNT));
+            jumpToValue(position.get() + direction * (step ?? span / DEFAULT_ACCESSIBILITY_STEP_COUNT));
           }}
           onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width - THUMB_SIZE)}
           style={styles.slider}

@@ -6,6 +6,7 @@ import { addAccountRoutes, buildAccount } from '@dev/api/fixtures/account';
 import { addBatteryRoutes, buildCapacityReport, buildEstimate } from '@dev/api/fixtures/battery';
 import { addCarRoutes, buildCar } from '@dev/api/fixtures/cars';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { pressButton } from '@dev/testing/userActions';
 
 import { BatteryScreen } from './BatteryScreen';
 
@@ -14,10 +15,6 @@ const NO_HEALTH = { health: null, healthPct: null, trend: [] };
 function renderBattery(report: Partial<CapacityReport> = {}, api = createMemoryApi()) {
   addBatteryRoutes(api, report);
   return renderScreen(<BatteryScreen />, { api, routes: ['ChargeDetail'] });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitCapacity(text: string) {

@@ -3,7 +3,8 @@ import { addCheckRoutes, buildCarCheck, buildChecks } from '@dev/api/fixtures/ch
 import { FakeSpeech } from '@dev/standIns/FakeSpeech';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/userActions';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import type { Checks } from '@/api/checks/api';
@@ -26,12 +27,8 @@ async function renderSheet(checks: Partial<Checks> = {}) {
   return { ...(await renderScreen(<CheckSheet />, { api, adapters: { speech } })), speech };
 }
 
-function ask(request: CheckRequest = {}) {
+function sendCheckRequest(request: CheckRequest = {}) {
   return act(async () => openCheck(request));
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('answers', () => {
@@ -44,7 +41,7 @@ describe('answers', () => {
   ])('adds the age to the %s answer', async (topic, report) => {
     await renderSheet();
 
-    await ask({ topic });
+    await sendCheckRequest({ topic });
 
     expect(await screen.findByText(`Aurora is parked. Two minutes ago ${report}`)).toBeOnTheScreen();
   });
@@ -53,7 +50,7 @@ describe('answers', () => {
     useSelectedCarStore.setState({ carId: 'car-2' });
     await renderSheet(TWO_CARS);
 
-    await ask();
+    await sendCheckRequest();
 
     expect(await screen.findByText(/^Comet is parked/)).toBeOnTheScreen();
   });
@@ -61,14 +58,14 @@ describe('answers', () => {
   it.each(['car-2', ' comet '])('finds the car %p', async (car) => {
     await renderSheet(TWO_CARS);
 
-    await ask({ car });
+    await sendCheckRequest({ car });
 
     expect(await screen.findByText(/^Comet is parked/)).toBeOnTheScreen();
   });
 
   it('names an unknown topic and offers the known ones', async () => {
     await renderSheet();
-    await ask({ topic: 'weather' });
+    await sendCheckRequest({ topic: 'weather' });
     expect(await screen.findByText('Joulebook has no check called “weather”. Choose one below.')).toBeOnTheScreen();
 
     await pressButton('Status');
@@ -78,7 +75,7 @@ describe('answers', () => {
 
   it('names an unknown car instead of answering for another', async () => {
     await renderSheet();
-    await ask({ car: 'Comet' });
+    await sendCheckRequest({ car: 'Comet' });
     expect(await screen.findByText('No linked car is called “Comet”. Choose one below.')).toBeOnTheScreen();
 
     await pressButton('Aurora');
@@ -89,7 +86,7 @@ describe('answers', () => {
   it.each(['no_car', 'no_subscription'] as const)("shows the server's message for %s", async (unavailableReason) => {
     await renderSheet({ unavailableReason, unavailableMessage: 'Open Joulebook.', cars: [] });
 
-    await ask();
+    await sendCheckRequest();
 
     expect(await screen.findByText('Open Joulebook.')).toBeOnTheScreen();
   });
@@ -101,7 +98,7 @@ describe('without the server', () => {
     services.queryClient.setQueryData(queryKeys.checks, buildChecks());
     api.failAll('offline');
 
-    await ask();
+    await sendCheckRequest();
 
     expect(await screen.findByText(OFFLINE_ANSWER)).toBeOnTheScreen();
   });
@@ -111,7 +108,7 @@ describe('without the server', () => {
     services.queryClient.setQueryData(queryKeys.checks, buildChecks());
     jest.spyOn(services.api.checks, 'getChecks').mockReturnValue(new Promise(() => undefined));
 
-    await ask();
+    await sendCheckRequest();
 
     expect(await screen.findByText(OFFLINE_ANSWER)).toBeOnTheScreen();
   });
@@ -119,7 +116,7 @@ describe('without the server', () => {
   it('offers a retry when there is no saved copy', async () => {
     const { api } = await renderSheet();
     api.failAll('offline');
-    await ask();
+    await sendCheckRequest();
     expect(await screen.findByText(/has no saved answer yet/)).toBeOnTheScreen();
     api.recover();
 
@@ -132,7 +129,7 @@ describe('without the server', () => {
 describe('speech', () => {
   it('is silent until the user asks for it', async () => {
     const { speech } = await renderSheet();
-    await ask();
+    await sendCheckRequest();
     await screen.findByText(STATUS_ANSWER);
     expect(speech.spokenTexts).toEqual([]);
 
@@ -146,7 +143,7 @@ describe('speech', () => {
     const otherChecks = buildChecks({ cars: [buildCarCheck({ name: 'Comet' })] });
     services.queryClient.setQueryData(queryKeys.checks, otherChecks);
 
-    await ask({ shouldSpeak: true });
+    await sendCheckRequest({ shouldSpeak: true });
     await screen.findByText(STATUS_ANSWER);
     await act(async () => services.queryClient.setQueryData(queryKeys.checks, otherChecks));
 
@@ -156,7 +153,7 @@ describe('speech', () => {
 
   it('stops on request', async () => {
     const { speech } = await renderSheet();
-    await ask({ shouldSpeak: true });
+    await sendCheckRequest({ shouldSpeak: true });
 
     await pressButton('Stop reading');
 
@@ -165,7 +162,7 @@ describe('speech', () => {
 
   it('stops when the sheet closes', async () => {
     const { speech } = await renderSheet();
-    await ask({ shouldSpeak: true });
+    await sendCheckRequest({ shouldSpeak: true });
     await screen.findByText(STATUS_ANSWER);
 
     await pressButton('Done');
@@ -177,7 +174,7 @@ describe('speech', () => {
     const { speech } = await renderSheet();
     speech.error = new Error('No voice is installed');
 
-    await ask({ shouldSpeak: true });
+    await sendCheckRequest({ shouldSpeak: true });
 
     expect(await screen.findByText('This device couldn’t read the answer aloud.')).toBeOnTheScreen();
   });

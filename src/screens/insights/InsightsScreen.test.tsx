@@ -5,6 +5,7 @@ import { createMemoryApi } from '@dev/api';
 import { addAccountRoutes, buildAccount } from '@dev/api/fixtures/account';
 import { addInsightsRoutes, type InsightsFixture } from '@dev/api/fixtures/insights';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { pressButton } from '@dev/testing/userActions';
 
 import { InsightsScreen } from './InsightsScreen';
 
@@ -13,10 +14,6 @@ function renderInsights(fixture: InsightsFixture = {}, account: Partial<Account>
   addInsightsRoutes(api, fixture);
   addAccountRoutes(api, account);
   return renderScreen(<InsightsScreen />, { api, routes: ['Battery', 'Recap', 'Tabs'] });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('trends', () => {

@@ -6,6 +6,7 @@ import { createMemoryApi } from '@dev/api';
 import { buildCar, TEST_CAR_ID } from '@dev/api/fixtures/cars';
 import { addTeslaRoutes, buildCarLink } from '@dev/api/fixtures/tesla';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { pressButton } from '@dev/testing/userActions';
 
 import { CarSettingsScreen } from './CarSettingsScreen';
 import { CarsMenuGroup } from './CarsMenuGroup';
@@ -14,10 +15,6 @@ function renderCarSettings(link: CarLink = buildCarLink()) {
   const api = createMemoryApi();
   addTeslaRoutes(api, { cars: [buildCar()], links: [link] });
   return renderScreen(CarSettingsScreen, { api, params: { carId: TEST_CAR_ID }, routes: ['LinkCar'] });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([

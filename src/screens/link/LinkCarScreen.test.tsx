@@ -8,6 +8,7 @@ import { addTeslaRoutes, buildTeslaVehicle, TEST_PAIRING_URL, TEST_REDIRECT_URI 
 import { FakeWebBrowser } from '@dev/standIns/FakeWebBrowser';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { pressButton } from '@dev/testing/userActions';
 
 import { LinkCarScreen } from './LinkCarScreen';
 
@@ -31,10 +32,6 @@ function renderLinkCar({ cars = [], vehicles, carId }: { cars?: Car[]; vehicles?
   const api = createMemoryApi();
   addTeslaRoutes(api, { cars, vehicles });
   return renderScreen(LinkCarScreen, { api, adapters: { webBrowser }, params: { carId } });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function toggleVehicle(name: string): Promise<void> {
