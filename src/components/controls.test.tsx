@@ -47,7 +47,9 @@ test.each([
   ['decrement', 2.5],
 ])('a screen reader can %s a slider by one step', async (actionName, expectedValue) => {
   const onSlidingComplete = jest.fn();
-  await renderScreen(<Slider label="Pressure" value={2.6} min={2} max={3} step={0.1} onSlidingComplete={onSlidingComplete} />);
+  await renderScreen(
+    <Slider label="Pressure" value={2.6} min={2} max={3} step={0.1} onSlidingComplete={onSlidingComplete} />,
+  );
 
   await fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
 
