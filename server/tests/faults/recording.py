@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, func, literal, select
 
 from dev.simulator import CarSimulator
 from dev.tariffs import SAMPLE_TARIFFS
@@ -24,7 +24,11 @@ COMPARED_COLUMNS = {
     "trips": [column for column in Trip.__table__.columns if column.name not in ID_COLUMN_NAMES],
     "sessions": [column for column in ChargeSession.__table__.columns if column.name not in ID_COLUMN_NAMES],
     "estimates": [column for column in CapacityEstimate.__table__.columns if column.name not in ID_COLUMN_NAMES],
-    "alerts": [AlertEvent.__table__.columns[name] for name in ("at", "type", "details")],
+    "alerts": [
+        AlertEvent.at,
+        AlertEvent.type,
+        AlertEvent.details.op("-")(literal("session_id", Text)).label("details"),
+    ],
 }
 
 
