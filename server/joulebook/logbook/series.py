@@ -80,6 +80,11 @@ def parse_points(rows: Sequence[SeriesRow]) -> list[TripPoint]:
     ]
 
 
+def parse_outline(rows: Sequence[SeriesRow]) -> list[tuple[float, float, bool]]:
+    """Return only (lat, lon, is_after_gap) of point rows, which is several times faster than parse_points."""
+    return [(row[1] / COORDINATE_SCALE, row[2] / COORDINATE_SCALE, bool(row[-1])) for row in rows]
+
+
 def build_sample_row(
     at: UnixTime,
     power_kw: float | None,

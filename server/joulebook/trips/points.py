@@ -3,8 +3,9 @@
 from sqlalchemy import delete, literal, select
 
 from joulebook.database import db
-from joulebook.logbook.series import SeriesRow, TripPoint, decompress_rows, parse_points
+from joulebook.logbook.series import SeriesRow, TripPoint, decompress_rows, parse_outline, parse_points
 from joulebook.trips.models import Trip, TripPointChunk
+from joulebook.trips.schemas import OutlinePoint
 
 
 def load_trip_points(trip: Trip) -> list[TripPoint]:
@@ -25,9 +26,10 @@ def load_point_rows(trip: Trip) -> list[SeriesRow]:
     return [row for data, _ in sorted(chunks, key=lambda chunk: chunk[1]) for row in decompress_rows(data)]
 
 
-def load_trip_outline(trip: Trip) -> list[TripPoint]:
+def load_trip_outline(trip: Trip) -> list[OutlinePoint]:
     """Return the few points of a thumbnail. That of an open trip can lag behind its route."""
-    return parse_points(decompress_rows(trip.encoded_outline))
+    outline = parse_outline(decompress_rows(trip.encoded_outline))
+    return [{"lat": lat, "lon": lon, "is_after_gap": is_after_gap} for lat, lon, is_after_gap in outline]
 
 
 def delete_trip_points(trip: Trip) -> None:

@@ -7,7 +7,7 @@ from joulebook.logbook.series import TripPoint, downsample_rows, find_gaps, pars
 from joulebook.logbook.trip_energy import calculate_wh_per_km
 from joulebook.trips.models import Trip
 from joulebook.trips.points import load_point_rows, load_trip_outline
-from joulebook.trips.schemas import OutlinePoint, RoutePoint, TripDetail, TripFigures, TripGap, TripSummary
+from joulebook.trips.schemas import RoutePoint, TripDetail, TripFigures, TripGap, TripSummary
 
 MAX_DETAIL_POINT_COUNT = 800
 COMPUTED_FIELD_NAMES = {"start_addr", "end_addr", "wh_per_km"}
@@ -25,17 +25,14 @@ def build_trip_figures(user: User, trip: Trip) -> TripFigures:
 
 
 def build_trip_summary(user: User, trip: Trip) -> TripSummary:
-    outline = [
-        OutlinePoint(lat=point.lat, lon=point.lon, is_after_gap=point.is_after_gap) for point in load_trip_outline(trip)
-    ]
-    return TripSummary(**dict(build_trip_figures(user, trip)), outline=outline)
+    return TripSummary(**vars(build_trip_figures(user, trip)), outline=load_trip_outline(trip))
 
 
 def build_trip_detail(user: User, trip: Trip) -> TripDetail:
     rows = load_point_rows(trip)
     points = parse_points(downsample_rows(rows, MAX_DETAIL_POINT_COUNT))
     return TripDetail(
-        **dict(build_trip_figures(user, trip)),
+        **vars(build_trip_figures(user, trip)),
         points=[build_route_point(trip, point) for point in points],
         gaps=[TripGap(start_at=start_at, end_at=end_at) for start_at, end_at in find_gaps(rows)],
     )

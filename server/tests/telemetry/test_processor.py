@@ -52,7 +52,8 @@ def test_open_trip_appends_chunks_and_finished_trip_is_one_row(car, simulator):
     [trip] = load_trips(car)
     assert 0 < open_chunk_count < len(open_points) / 2
     assert open_points == expected_points == load_trip_points(trip)[: len(open_points)]
-    assert (load_chunks(), load_trip_outline(trip)[0]) == ([], open_points[0])
+    expected_start = {"lat": open_points[0].lat, "lon": open_points[0].lon, "is_after_gap": False}
+    assert (load_chunks(), load_trip_outline(trip)[0]) == ([], expected_start)
 
 
 def test_short_move_is_listed_while_open_and_removed_at_its_end(car, simulator):
