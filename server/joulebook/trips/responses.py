@@ -1,5 +1,7 @@
 """Converts trip rows to API responses."""
 
+from typing import Any
+
 from joulebook.accounts.locations import resolve_location_label
 from joulebook.accounts.models import User
 from joulebook.logbook.geo import build_position
@@ -14,25 +16,29 @@ COMPUTED_FIELD_NAMES = {"start_addr", "end_addr", "wh_per_km"}
 COLUMN_FIELD_NAMES = TripFigures.model_fields.keys() - COMPUTED_FIELD_NAMES
 
 
-def build_trip_figures(user: User, trip: Trip) -> TripFigures:
+def collect_figure_values(user: User, trip: Trip) -> dict[str, Any]:
     start, end = build_position(trip.start_lat, trip.start_lon), build_position(trip.end_lat, trip.end_lon)
-    return TripFigures(
-        **{name: getattr(trip, name) for name in COLUMN_FIELD_NAMES},
-        start_addr=resolve_location_label(user, start, trip.start_located_at_home, trip.start_label),
-        end_addr=resolve_location_label(user, end, trip.end_located_at_home, trip.end_label) if trip.end_at else None,
-        wh_per_km=calculate_wh_per_km(trip.energy_kwh, trip.distance_km),
-    )
+    end_addr = resolve_location_label(user, end, trip.end_located_at_home, trip.end_label) if trip.end_at else None
+    return {name: getattr(trip, name) for name in COLUMN_FIELD_NAMES} | {
+        "start_addr": resolve_location_label(user, start, trip.start_located_at_home, trip.start_label),
+        "end_addr": end_addr,
+        "wh_per_km": calculate_wh_per_km(trip.energy_kwh, trip.distance_km),
+    }
+
+
+def build_trip_figures(user: User, trip: Trip) -> TripFigures:
+    return TripFigures(**collect_figure_values(user, trip))
 
 
 def build_trip_summary(user: User, trip: Trip) -> TripSummary:
-    return TripSummary(**vars(build_trip_figures(user, trip)), outline=load_trip_outline(trip))
+    return TripSummary(**collect_figure_values(user, trip), outline=load_trip_outline(trip))
 
 
 def build_trip_detail(user: User, trip: Trip) -> TripDetail:
     rows = load_point_rows(trip)
     points = parse_points(downsample_rows(rows, MAX_DETAIL_POINT_COUNT))
     return TripDetail(
-        **vars(build_trip_figures(user, trip)),
+        **collect_figure_values(user, trip),
         points=[build_route_point(trip, point) for point in points],
         gaps=[TripGap(start_at=start_at, end_at=end_at) for start_at, end_at in find_gaps(rows)],
     )

@@ -1,7 +1,8 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import load_only
+from sqlalchemy.orm import Bundle
 
 from joulebook.accounts.models import User
 from joulebook.api.pagination import fetch_page
@@ -18,9 +19,9 @@ from joulebook.trips.schemas import TripDetail, TripPage, TripPageQuery, TripUpd
 def fetch_trip_page(user: User, query: TripPageQuery) -> TripPage:
     conditions = build_trip_conditions(user, query)
     # The keys come from the index alone, however many trips a filter skips.
-    keys = select(Trip).options(load_only(Trip.start_at)).where(*conditions)
+    keys = select(Bundle[Any]("key", Trip.id, Trip.start_at)).where(*conditions)
     page = fetch_page(keys, query, Trip.start_at, Trip.id)
-    is_on_page = is_any_of(Trip.id, [trip.id for trip in page.rows])
+    is_on_page = is_any_of(Trip.id, [key.id for key in page.rows])
     trips = db.session.scalars(select(Trip).where(is_on_page).order_by(Trip.start_at.desc(), Trip.id.desc())).all()
     return TripPage(
         items=[build_trip_summary(user, trip) for trip in trips],
