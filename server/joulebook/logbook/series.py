@@ -81,7 +81,7 @@ def parse_points(rows: Sequence[SeriesRow]) -> list[TripPoint]:
 
 
 def parse_outline(rows: Sequence[SeriesRow]) -> list[tuple[float, float, bool]]:
-    """Return only (lat, lon, is_after_gap) of point rows, which is several times faster than parse_points."""
+    """Return only (lat, lon, is_after_gap) of point rows, without the datetime that parse_points builds for each."""
     return [(row[1] / COORDINATE_SCALE, row[2] / COORDINATE_SCALE, bool(row[-1])) for row in rows]
 
 
