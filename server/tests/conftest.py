@@ -17,6 +17,7 @@ from joulebook.app import create_app, create_services
 from joulebook.database import Base, db
 from tests.factories import START_TIME, create_car, create_client, create_user
 from tests.tesla.driver import TeslaDriver
+from tests.tesla.stalling import StallMiddleware
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -95,8 +96,9 @@ def anonymous_client(app):
 @pytest.fixture
 def tesla(settings, clock):
     """A fake Tesla on a free loopback port, with the application pointed at it."""
-    server = make_server("127.0.0.1", 0, create_fake_tesla_app(get_store(), clock.get_now), threaded=True)
+    middleware = StallMiddleware(create_fake_tesla_app(get_store(), clock.get_now))
+    server = make_server("127.0.0.1", 0, middleware, threaded=True)
     Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}, daemon=True).start()
     settings.tesla = build_tesla_settings(f"http://127.0.0.1:{server.port}")
-    yield TeslaDriver(get_store(), clock)
+    yield TeslaDriver(get_store(), clock, middleware.stall_request)
     server.shutdown()

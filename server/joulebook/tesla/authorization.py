@@ -11,9 +11,9 @@ from joulebook.api.errors import ApiError
 from joulebook.database import db
 from joulebook.services import build_redis_key, get_now, get_services, get_settings
 from joulebook.tesla.errors import TeslaError, TeslaUnavailableError
+from joulebook.tesla.expiry import resume_account
 from joulebook.tesla.fleet_api import FleetApi
-from joulebook.tesla.locks import lock_links
-from joulebook.tesla.models import DUE_IMMEDIATELY, CarLink, TeslaAccount
+from joulebook.tesla.models import DUE_IMMEDIATELY, TeslaAccount
 from joulebook.tesla.oauth import TokenSet, build_authorization_url, exchange_code, get_code_region
 from joulebook.tesla.settings import Region
 from joulebook.tesla.tokens import store_tokens
@@ -49,16 +49,15 @@ def save_account(user: User, tokens: TokenSet, region: Region) -> TeslaAccount:
     lock_user(user.id)
     identity = {"user_id": user.id, "subject": tokens.claims.sub}
     query = select(TeslaAccount).filter_by(**identity).with_for_update(key_share=True)
-    account = db.session.scalar(query.execution_options(populate_existing=True)) or TeslaAccount(**identity)
+    account = db.session.scalar(query.execution_options(populate_existing=True))
+    if account is None:
+        account = TeslaAccount(**identity, due_at=DUE_IMMEDIATELY)
     account.region = region
     account.authorized_at = get_now()
-    account.due_at = DUE_IMMEDIATELY
     store_tokens(account, tokens)
     db.session.add(account)
     db.session.flush()
-    for link in lock_links(CarLink.account_id == account.id, CarLink.status == "token_expired"):
-        link.status = "pending"
-        link.car.status = "linked"
+    resume_account(account)
     return account
 
 

@@ -3,7 +3,7 @@
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import ColumnElement, delete, exists, select
 
 from joulebook.cars.models import Car
 from joulebook.database import db
@@ -11,9 +11,10 @@ from joulebook.services import get_settings
 from joulebook.tesla.encryption import decrypt_token
 from joulebook.tesla.errors import VehicleNotFoundError
 from joulebook.tesla.fleet_api import FleetApi
-from joulebook.tesla.locks import lock_links, lock_vins
+from joulebook.tesla.locks import lock_links
 from joulebook.tesla.models import CarLink, LinkStatus, TeslaAccount, TeslaCleanup
 from joulebook.tesla.oauth import fetch_partner_token, revoke_refresh_token
+from joulebook.tesla.request_locks import hold_config_lock
 from joulebook.tesla.settings import Region
 
 
@@ -54,13 +55,13 @@ def has_links(account: TeslaAccount) -> bool:
 def run_cleanup(cleanup_id: UUID) -> None:
     """Raise TeslaError and keep the row when Tesla gives no final answer."""
     cleanup = db.session.get(TeslaCleanup, cleanup_id)
+    db.session.commit()
     if cleanup is None:
         return
     if cleanup.vin:
         _remove_config(cleanup.region, cleanup.vin)
     # Tesla keeps one consent per account and application, and another user may still depend on it.
-    is_subject_in_use = db.session.scalar(select(exists().where(TeslaAccount.subject == cleanup.subject)))
-    if cleanup.encrypted_refresh_token and not is_subject_in_use:
+    if cleanup.encrypted_refresh_token and not _has_row(TeslaAccount.subject == cleanup.subject):
         revoke_refresh_token(get_settings().tesla, decrypt_token(cleanup.encrypted_refresh_token))
     db.session.execute(delete(TeslaCleanup).where(TeslaCleanup.id == cleanup_id))
     db.session.commit()
@@ -70,8 +71,14 @@ def _remove_config(region: Region, vin: str) -> None:
     settings = get_settings().tesla
     # A partner token works after the user's token is revoked and after the car is sold.
     api = FleetApi(settings, region, fetch_partner_token(settings, region))
-    lock_vins([vin])
-    # A VIN has one configuration, which belongs to whoever has linked the car since.
-    if not db.session.scalar(select(exists().where(Car.vin == vin, Car.is_recording))):
-        with suppress(VehicleNotFoundError):
+    with hold_config_lock(vin), suppress(VehicleNotFoundError):
+        # A VIN has one configuration, which belongs to whoever has linked the car since.
+        if not _has_row((Car.vin == vin) & Car.is_recording):
             api.delete_telemetry_config(vin)
+
+
+def _has_row(condition: ColumnElement[bool]) -> bool:
+    """Commit, so that the request to Tesla that follows holds no database connection."""
+    has_row = db.session.scalar(select(exists().where(condition)))
+    db.session.commit()
+    return bool(has_row)

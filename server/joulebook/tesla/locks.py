@@ -1,4 +1,4 @@
-"""Transaction-scoped locks. Take them in this order: user, account, VIN."""
+"""Transaction-scoped locks. Take them in this order: user, account, VIN. Hold none during a request to Tesla."""
 
 from collections.abc import Iterable
 from uuid import UUID
@@ -14,7 +14,7 @@ def lock_account(account_id: UUID) -> TeslaAccount | None:
 
 
 def lock_vins(vins: Iterable[str]) -> None:
-    """Serialize changes to each VIN's link and telemetry configuration, whether or not it has a row yet."""
+    """Serialize changes to each VIN's link, whether or not it has a row yet."""
     for vin in sorted(vins):
         db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"vin:{vin}", 0))))
 

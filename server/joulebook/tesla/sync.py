@@ -2,7 +2,8 @@
 
 import hashlib
 import json
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,7 +16,8 @@ from joulebook.tesla.eligibility import Eligibility, assess_eligibility, has_vir
 from joulebook.tesla.errors import TeslaUnavailableError, VehicleNotFoundError, VehicleRejectedError
 from joulebook.tesla.fleet_api import FleetApi
 from joulebook.tesla.locks import lock_account, lock_links
-from joulebook.tesla.models import CarLink, LinkStatus
+from joulebook.tesla.models import CarLink, LinkStatus, TeslaCleanup
+from joulebook.tesla.request_locks import hold_config_lock
 from joulebook.tesla.responses import FleetStatus, Vehicle
 from joulebook.tesla.telemetry_config import Category, build_telemetry_config
 from joulebook.tesla.tokens import call_fleet_api
@@ -30,6 +32,12 @@ STATUS_BY_SKIP_REASON: dict[str | None, LinkStatus] = {
     "unsupported_hardware": "unsupported_hardware",
     "max_configs": "max_configs",
 }
+
+
+class ConfigResult(NamedTuple):
+    status: LinkStatus
+    digest: str | None = None
+    expires_at: datetime | None = None
 
 
 def sync_account(account_id: UUID) -> None:
@@ -65,53 +73,74 @@ def _sync_links(api: FleetApi, account_id: UUID) -> None:
     fleet_status = api.fetch_fleet_status(owned_vins)
     errors: list[TeslaUnavailableError] = []
     for vin in owned_vins:
-        # Consent and subscription are read again under the lock, so the last sync to finish has the newest values.
-        db.session.expire_all()
-        for link in lock_links(CarLink.account_id == account_id, CarLink.vin == vin):
-            try:
-                _sync_link(api, link, owned_vehicles[vin], fleet_status)
-            except TeslaUnavailableError as error:
-                # Raised after the loop, so that one car's failure does not leave the others unconfigured.
-                errors.append(error)
-        db.session.commit()
+        try:
+            with hold_config_lock(vin):
+                _sync_link(api, account_id, owned_vehicles[vin], fleet_status)
+        except TeslaUnavailableError as error:
+            # Raised after the loop, so that one car's failure does not leave the others unconfigured.
+            errors.append(error)
     if errors:
         raise errors[0]
 
 
-def _sync_link(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: FleetStatus) -> None:
-    if link.status == "token_expired" or not is_recording_allowed(link.car.user, get_now()):
+def _sync_link(api: FleetApi, account_id: UUID, vehicle: Vehicle, fleet_status: FleetStatus) -> None:
+    # Consent and subscription are read under the configuration lock, so the last sync to finish has the newest values.
+    link = _lock_configurable_link(account_id, vehicle.vin)
+    if link is None:
+        db.session.commit()
         return
+    previous_status, categories = link.status, _get_allowed_categories(link)
+    # Releases the database connection while Tesla answers.
+    db.session.commit()
     try:
-        link.status = _apply_config(api, link, vehicle, fleet_status)
+        result = _apply_config(api, link, categories, vehicle, fleet_status)
     except VehicleNotFoundError:
-        stop_recording(link, "not_in_account")
-        return
+        result = ConfigResult("not_in_account")
     except VehicleRejectedError:
-        link.status = "rejected"
-    link.car.is_recording = True
+        result = ConfigResult("rejected", link.config_digest, link.config_expires_at)
+
+    link = _lock_configurable_link(account_id, vehicle.vin)
+    if link is None or link.status != previous_status:
+        # The link was stopped or deleted during the request, which may have left a configuration on the car.
+        db.session.add(TeslaCleanup(region=api.region, vin=vehicle.vin))
+    elif result.status == "not_in_account":
+        stop_recording(link, result.status)
+    else:
+        link.status, link.config_digest, link.config_expires_at = result
+        link.car.is_recording = True
+    db.session.commit()
 
 
-def _apply_config(api: FleetApi, link: CarLink, vehicle: Vehicle, fleet_status: FleetStatus) -> LinkStatus:
+def _lock_configurable_link(account_id: UUID, vin: str) -> CarLink | None:
+    db.session.expire_all()
+    for link in lock_links(CarLink.account_id == account_id, CarLink.vin == vin, CarLink.status != "token_expired"):
+        if is_recording_allowed(link.car.user, get_now()):
+            return link
+    return None
+
+
+def _apply_config(
+    api: FleetApi, link: CarLink, categories: set[Category], vehicle: Vehicle, fleet_status: FleetStatus
+) -> ConfigResult:
     info = fleet_status.get_info(link.vin)
     eligibility = assess_eligibility(vehicle, fleet_status)
-    config = build_telemetry_config(api.settings, _get_allowed_categories(link), parse_version(info.firmware_version))
+    config = build_telemetry_config(api.settings, categories, parse_version(info.firmware_version))
     digest = hashlib.sha256(json.dumps(config, sort_keys=True).encode()).hexdigest()
     if eligibility is Eligibility.READY and _is_config_current(link, digest) and api.has_telemetry_config(link.vin):
-        return "active"
+        return ConfigResult("active", digest, link.config_expires_at)
 
     # Sent whatever the eligibility, because the reported pairing state lags and skipped_vehicles does not.
     expires_at = get_now() + CONFIG_LIFETIME
     result = api.create_telemetry_config(link.vin, {**config, "exp": int(expires_at.timestamp())})
     skip_reason = result.get_skip_reason(link.vin)
     if skip_reason is None and result.updated_vehicles > 0:
-        link.config_digest, link.config_expires_at = digest, expires_at
-        return "streaming_disabled" if eligibility is Eligibility.STREAMING_DISABLED else "active"
-    link.config_digest = None
+        is_disabled = eligibility is Eligibility.STREAMING_DISABLED
+        return ConfigResult("streaming_disabled" if is_disabled else "active", digest, expires_at)
     if skip_reason != "missing_key":
-        return STATUS_BY_SKIP_REASON.get(skip_reason, "rejected")
+        return ConfigResult(STATUS_BY_SKIP_REASON.get(skip_reason, "rejected"))
     if not has_virtual_key_support(link.vin, info):
-        return "streaming_disabled"
-    return "key_limit_reached" if eligibility is Eligibility.KEY_LIMIT_REACHED else "key_missing"
+        return ConfigResult("streaming_disabled")
+    return ConfigResult("key_limit_reached" if eligibility is Eligibility.KEY_LIMIT_REACHED else "key_missing")
 
 
 def _is_config_current(link: CarLink, digest: str) -> bool:

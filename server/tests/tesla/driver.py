@@ -14,9 +14,10 @@ ALL_SCOPES = ("vehicle_device_data", "vehicle_location")
 
 
 class TeslaDriver:
-    def __init__(self, store, clock):
+    def __init__(self, store, clock, stall_request):
         self.store = store
         self.clock = clock
+        self.stall_request = stall_request
 
     @property
     def configs(self):
