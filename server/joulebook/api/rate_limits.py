@@ -1,4 +1,3 @@
-import hashlib
 import time
 from datetime import timedelta
 
@@ -7,13 +6,16 @@ from flask_limiter import Limiter, RequestLimit
 from flask_limiter.util import get_remote_address
 
 from joulebook.api.errors import ApiError, build_error_response
+from joulebook.auth.sessions import find_current_session
 from joulebook.services import get_settings
 
 
 def get_client_key() -> str:
-    """Return a hash of the Authorization header, or the client's address when there is none."""
-    authorization = request.headers.get("Authorization")
-    return hashlib.sha256(authorization.encode()).hexdigest() if authorization else get_remote_address()
+    """Return the id of a valid session, or else the client's address."""
+    if session := find_current_session():
+        return str(session.id)
+    # Invalid tokens have their own count, so that they do not block a sign-in from a shared address.
+    return f"invalid_token:{get_remote_address()}" if "Authorization" in request.headers else get_remote_address()
 
 
 def build_rate_limit_response(limit: RequestLimit) -> Response:

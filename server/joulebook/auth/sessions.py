@@ -45,15 +45,20 @@ def find_session(token: str) -> AuthSession | None:
     return session
 
 
-def get_current_session() -> AuthSession:
-    """Return the session of the request's bearer token, or raise a 401 ApiError."""
+def find_current_session() -> AuthSession | None:
+    """Return the session of the request's bearer token. It is looked up once a request."""
     if SESSION_ENVIRON_KEY not in request.environ:
         token = request.authorization.token if request.authorization else None
-        session = find_session(token) if token else None
-        if session is None:
-            raise ApiError(401, "session_invalid", "The bearer token is missing, unknown or expired")
-        request.environ[SESSION_ENVIRON_KEY] = session
-    return cast(AuthSession, request.environ[SESSION_ENVIRON_KEY])
+        request.environ[SESSION_ENVIRON_KEY] = find_session(token) if token else None
+    return cast(AuthSession | None, request.environ[SESSION_ENVIRON_KEY])
+
+
+def get_current_session() -> AuthSession:
+    """Return the session of the request's bearer token, or raise a 401 ApiError."""
+    session = find_current_session()
+    if session is None:
+        raise ApiError(401, "session_invalid", "The bearer token is missing, unknown or expired")
+    return session
 
 
 def get_current_user() -> User:
