@@ -1,6 +1,8 @@
 from alembic import command
 
 from dev.databases import build_alembic_config, create_scratch_database, prepare_database
+from joulebook.database import db
+from tests.history import record_resources
 
 
 def test_migrations_produce_the_schema_of_the_models(settings):
@@ -15,3 +17,16 @@ def test_migrations_can_be_reverted_and_applied_again(settings):
         prepare_database(database_url)
 
         assert command.check(build_alembic_config(database_url)) is None
+
+
+def test_upgrade_from_revision_0001_keeps_every_record(settings, car, client, clock):
+    trip_id = record_resources(car, client, clock)["trip_id"]
+    client.patch(f"/trips/{trip_id}", json={"tags": ["work"]})
+    expected_export = client.post("/export", json={"format": "json"}).json
+    db.session.close()
+    command.downgrade(build_alembic_config(settings.database_url), "0001")
+
+    prepare_database(settings.database_url)
+
+    export = client.post("/export", json={"format": "json"}).json
+    assert (export, export["trips"][0]["tags"]) == (expected_export, "work")

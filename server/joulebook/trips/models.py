@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, Text
+from sqlalchemy import Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,6 +14,14 @@ class Trip(Base):
     # The included columns let a filter or a count over years of trips read only the index, not the wide rows.
     __table_args__ = (
         Index(None, "car_id", "start_at", "id", postgresql_include=["distance_km", "tags", "is_deleted", "has_route"]),
+        Index(
+            "ix_trips_tagged",
+            "car_id",
+            "start_at",
+            "id",
+            postgresql_include=["distance_km", "tags", "has_route"],
+            postgresql_where=text("cardinality(tags) > 0 AND NOT is_deleted"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

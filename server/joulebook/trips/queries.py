@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, literal_column, select
 
 from joulebook.accounts.models import User
 from joulebook.api.errors import NotFoundError
@@ -16,6 +16,8 @@ from joulebook.trips.models import Trip
 from joulebook.trips.schemas import TripCount, TripFilter
 
 MAX_LISTED_TAG_COUNT = 100
+# The predicate of ix_trips_tagged. The planner cannot match a bound parameter with it.
+HAS_TAGS = func.cardinality(Trip.tags) > literal_column("0")
 
 
 def build_trip_conditions(user: User, trip_filter: TripFilter) -> list[ColumnElement[bool]]:
@@ -25,7 +27,7 @@ def build_trip_conditions(user: User, trip_filter: TripFilter) -> list[ColumnEle
     if trip_filter.to_date:
         conditions.append(Trip.start_at < get_day_start(trip_filter.to_date + timedelta(days=1), user.zone_info))
     if trip_filter.tag:
-        conditions.append(Trip.tags.contains([trip_filter.tag]))
+        conditions += [HAS_TAGS, Trip.tags.contains([trip_filter.tag])]
     if trip_filter.min_distance_km:
         conditions.append(Trip.distance_km >= trip_filter.min_distance_km)
     return conditions
@@ -51,7 +53,7 @@ def list_tags(user: User, car_id: UUID) -> Sequence[str]:
     # Grouping by the whole array first leaves few rows to unnest.
     tag_sets = (
         select(func.unnest(Trip.tags).label("tag"), func.count().label("trip_count"))
-        .where(Trip.car_id == get_user_car(user, car_id).id, ~Trip.is_deleted, Trip.tags != [])
+        .where(Trip.car_id == get_user_car(user, car_id).id, ~Trip.is_deleted, HAS_TAGS)
         .group_by(Trip.tags)
         .subquery()
     )
