@@ -23,6 +23,11 @@ def is_any_of(attribute: QueryableAttribute[Any], values: Collection[Any]) -> Co
     return attribute == any_(literal(list(values), ARRAY(attribute.type)))
 
 
+def is_in_parameter(attribute: QueryableAttribute[Any], name: str) -> ColumnElement[bool]:
+    """The form of is_any_of for a statement that is built once. The parameter called name is a list."""
+    return attribute == any_(bindparam(name, type_=ARRAY(attribute.type)))
+
+
 def insert_rows(model: type[Base], rows: Rows) -> None:
     if rows:
         _execute_with_rows(_build_insert(model, tuple(rows[0]), is_upsert=False), rows)

@@ -1,15 +1,27 @@
 """The user's local months and days as time ranges, which an index on a timestamp can serve."""
 
 from collections.abc import Sequence
-from datetime import date, datetime, timedelta
-from typing import NamedTuple
+from datetime import UTC, date, datetime, timedelta
+from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, DateTime, Integer, SQLColumnExpression, and_, column, func, literal
+from sqlalchemy import ColumnElement, DateTime, Integer, SQLColumnExpression, and_, bindparam, column, func
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.sql.selectable import TableValuedAlias
 
 from joulebook.local_time import get_day_start, list_month_days
+
+END_OF_TIME = datetime(9999, 1, 1, tzinfo=UTC)
+
+# Its rows come from build_range_parameters, so a statement on it is built once for any number of ranges.
+RANGE_TABLE = (
+    func.unnest(
+        bindparam("range_indexes", type_=ARRAY(Integer)),
+        bindparam("start_times", type_=ARRAY(DateTime(timezone=True))),
+        bindparam("end_times", type_=ARRAY(DateTime(timezone=True))),
+    )
+    .table_valued(column("range_index"), column("start_at"), column("end_at"))
+    .render_derived()
+)
 
 
 class TimeRange(NamedTuple):
@@ -28,23 +40,14 @@ def build_month_range(month: date, zone: ZoneInfo, max_day_count: int | None = N
     return build_day_range(days[0], days[-1], zone)
 
 
-def build_range_table(ranges: Sequence[TimeRange]) -> TableValuedAlias:
-    """Return a table with the columns range_index, start_at and end_at."""
-    timestamp_array = ARRAY(DateTime(timezone=True))
-    return (
-        func.unnest(
-            literal(list(range(len(ranges))), ARRAY(Integer)),
-            literal([time_range.start_at for time_range in ranges], timestamp_array),
-            literal([time_range.end_at for time_range in ranges], timestamp_array),
-        )
-        .table_valued(column("range_index"), column("start_at"), column("end_at"))
-        .render_derived()
-    )
+def build_range_parameters(ranges: Sequence[TimeRange]) -> dict[str, Any]:
+    """Return the values for a statement on RANGE_TABLE."""
+    return {
+        "range_indexes": list(range(len(ranges))),
+        "start_times": [time_range.start_at for time_range in ranges],
+        "end_times": [time_range.end_at for time_range in ranges],
+    }
 
 
-def build_range_condition(
-    timestamp: SQLColumnExpression[datetime], time_range: TimeRange | TableValuedAlias
-) -> ColumnElement[bool]:
-    """time_range is one range, or a table from build_range_table."""
-    bounds = time_range if isinstance(time_range, TimeRange) else time_range.c
-    return and_(timestamp >= bounds.start_at, timestamp < bounds.end_at)
+def build_range_condition(timestamp: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
+    return and_(timestamp >= RANGE_TABLE.c.start_at, timestamp < RANGE_TABLE.c.end_at)

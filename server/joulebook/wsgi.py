@@ -9,3 +9,5 @@ app = create_app()
 configure_logging()
 # Otherwise each full collection traverses the objects of every imported module, and stalls a request.
 gc.freeze()
+# A response allocates thousands of short-lived containers. The default of 700 would collect many times in each.
+gc.set_threshold(20_000)

@@ -11,7 +11,7 @@ from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from joulebook.api.errors import ApiError
-from joulebook.api.schemas import ApiModel
+from joulebook.api.schemas import QueryParameters
 from joulebook.database import db
 
 MAX_PAGE_SIZE = 100
@@ -20,7 +20,7 @@ CURSOR_TIME_FORMAT = "%Y%m%dT%H%M%S%f"
 Row = TypeVar("Row")
 
 
-class PageQuery(ApiModel):
+class PageQuery(QueryParameters):
     cursor: str | None = Field(default=None, max_length=64, description="The nextCursor of the previous page")
     limit: int = Field(default=30, ge=1, le=MAX_PAGE_SIZE)
 

@@ -3,7 +3,8 @@
 import re
 from datetime import UTC, date, datetime, time
 from decimal import Decimal
-from typing import Annotated
+from functools import cache
+from typing import Annotated, Any
 
 from pydantic import (
     AfterValidator,
@@ -38,6 +39,16 @@ class RequestBody(ApiModel):
     """A request body, in which an unknown key is an error."""
 
     model_config = ConfigDict(extra="forbid", str_strip_whitespace=True)
+
+
+class QueryParameters(ApiModel):
+    """URL query parameters."""
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
+        """Cached, because flask-openapi3 reads the schema on each request, and building it takes milliseconds."""
+        return super().model_json_schema(*args, **kwargs)
 
 
 class PathParameters(BaseModel):

@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import cast
 
 from flask import request
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from joulebook.accounts.models import User
@@ -18,6 +18,12 @@ from joulebook.services import get_now
 IDLE_TIMEOUT = timedelta(days=180)
 LAST_USED_RESOLUTION = timedelta(days=1)
 SESSION_ENVIRON_KEY = "joulebook.auth_session"
+
+SELECT_SESSION = (
+    select(AuthSession)
+    .options(joinedload(AuthSession.user).joinedload(User.subscription))
+    .where(AuthSession.token_hash == bindparam("token_hash"), AuthSession.last_used_at > bindparam("used_after"))
+)
 
 
 def hash_token(token: str) -> bytes:
@@ -34,11 +40,7 @@ def create_session(user: User) -> str:
 
 def find_session(token: str) -> AuthSession | None:
     now = get_now()
-    session = db.session.scalar(
-        select(AuthSession)
-        .options(joinedload(AuthSession.user).joinedload(User.subscription))
-        .where(AuthSession.token_hash == hash_token(token), AuthSession.last_used_at > now - IDLE_TIMEOUT)
-    )
+    session = db.session.scalar(SELECT_SESSION, {"token_hash": hash_token(token), "used_after": now - IDLE_TIMEOUT})
     if session and now - session.last_used_at > LAST_USED_RESOLUTION:
         session.last_used_at = now
         db.session.commit()

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from joulebook.api.schemas import ApiModel, PathParameters, RequestBody, Timestamp
+from joulebook.api.schemas import ApiModel, PathParameters, QueryParameters, RequestBody, Timestamp
 from joulebook.cars.models import CarModel, CarStatus
 
 
@@ -10,7 +10,7 @@ class CarPath(PathParameters):
     car_id: UUID
 
 
-class CarQuery(ApiModel):
+class CarQuery(QueryParameters):
     car_id: UUID
 
 

@@ -1,7 +1,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import undefer
 
 from joulebook.accounts.models import User
 from joulebook.api.errors import NotFoundError
@@ -25,6 +26,13 @@ from joulebook.recompute.requests import request_car_recompute
 from joulebook.tariffs.schedules import load_session_schedule
 from joulebook.time_ranges import build_month_range
 
+SELECT_ACTIVE_SESSION = (
+    select(ChargeSession)
+    .where(ChargeSession.car_id == bindparam("car_id"), ChargeSession.end_at.is_(None))
+    .where(ChargeSession.status == "active")
+    .options(undefer(ChargeSession.encoded_curves))
+)
+
 
 def build_charge_list(user: User, query: ChargeListQuery) -> ChargeList:
     car = get_user_car(user, query.car_id)
@@ -40,11 +48,7 @@ def build_charge_list(user: User, query: ChargeListQuery) -> ChargeList:
 
 
 def find_active_session(car_id: UUID) -> ChargeSession | None:
-    return db.session.scalar(
-        select(ChargeSession).where(
-            ChargeSession.car_id == car_id, ChargeSession.end_at.is_(None), ChargeSession.status == "active"
-        )
-    )
+    return db.session.scalar(SELECT_ACTIVE_SESSION, {"car_id": car_id})
 
 
 def load_charge_detail(user: User, charge_id: UUID) -> ChargeDetail:

@@ -6,12 +6,31 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import bindparam, func, select, true
 
 from joulebook.api.schemas import MoneyTotal
 from joulebook.charges.models import ChargeSession, LocationType
 from joulebook.database import db
-from joulebook.time_ranges import TimeRange, build_range_condition, build_range_table
+from joulebook.time_ranges import RANGE_TABLE, TimeRange, build_range_condition, build_range_parameters
+
+_SUMS = (
+    select(
+        ChargeSession.location_type,
+        ChargeSession.currency,
+        func.count().label("session_count"),
+        func.count().filter(ChargeSession.cost_pending).label("pending_cost_count"),
+        func.sum(ChargeSession.energy_added_kwh).label("energy_kwh"),
+        func.sum(ChargeSession.cost_amount).label("cost_amount"),
+    )
+    .where(
+        ChargeSession.car_id == bindparam("car_id"),
+        ChargeSession.status != "active",
+        build_range_condition(ChargeSession.start_at),
+    )
+    .group_by(ChargeSession.location_type, ChargeSession.currency)
+    .lateral()
+)
+SELECT_SUMS = select(RANGE_TABLE.c.range_index, _SUMS).join_from(RANGE_TABLE, _SUMS, true())
 
 
 @dataclass
@@ -32,26 +51,8 @@ class ChargeTotals:
 
 def sum_charges(car_id: UUID, ranges: Sequence[TimeRange]) -> list[ChargeTotals]:
     """Return one total for each of ranges."""
-    range_table = build_range_table(ranges)
-    sums = (
-        select(
-            ChargeSession.location_type,
-            ChargeSession.currency,
-            func.count().label("session_count"),
-            func.count().filter(ChargeSession.cost_pending).label("pending_cost_count"),
-            func.sum(ChargeSession.energy_added_kwh).label("energy_kwh"),
-            func.sum(ChargeSession.cost_amount).label("cost_amount"),
-        )
-        .where(
-            ChargeSession.car_id == car_id,
-            ChargeSession.status != "active",
-            build_range_condition(ChargeSession.start_at, range_table),
-        )
-        .group_by(ChargeSession.location_type, ChargeSession.currency)
-        .lateral()
-    )
     totals = [ChargeTotals() for _ in ranges]
-    for row in db.session.execute(select(range_table.c.range_index, sums).join_from(range_table, sums, true())):
+    for row in db.session.execute(SELECT_SUMS, {"car_id": car_id, **build_range_parameters(ranges)}):
         total = totals[row.range_index]
         total.session_count += row.session_count
         total.pending_cost_count += row.pending_cost_count

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from joulebook.accounts.schemas import Units
-from joulebook.api.schemas import ApiModel, Money, Timestamp
+from joulebook.api.schemas import ApiModel, Money, QueryParameters, Timestamp
 from joulebook.cars.models import CarModel
 from joulebook.charges.models import LocationType
 from joulebook.logbook.car_state import CarActivity
@@ -13,7 +13,7 @@ from joulebook.logbook.drafts import ChargeStatus
 UnavailableReason = Literal["no_subscription", "no_car"]
 
 
-class ChecksQuery(ApiModel):
+class ChecksQuery(QueryParameters):
     hour_cycle: Literal["h12", "h23"] = Field(default="h23", description="The device's clock format")
 
 

@@ -80,7 +80,7 @@ def build_insights_report(car: Car, last_month: date) -> InsightsReport:
 def build_comparison(value: float | None, other: MetricValue) -> MetricComparison:
     difference = None if value is None or other.value is None else value - other.value
     change_pct = difference / other.value * 100 if difference is not None and other.value and other.value > 0 else None
-    return MetricComparison(**dict(other), difference=difference, change_pct=change_pct)
+    return MetricComparison(**vars(other), difference=difference, change_pct=change_pct)
 
 
 def _load_figures(car: Car, periods: Sequence[Period]) -> dict[Period, PeriodFigures]:
@@ -110,7 +110,7 @@ def _build_series(
     }
     points = [
         MetricPoint(
-            **dict(values[period]),
+            **vars(values[period]),
             through_day=period.through_day,
             previous_month=build_comparison(values[period].value, values[period.add_months(-1)]),
             previous_year=build_comparison(values[period].value, values[period.add_months(-MONTHS_PER_YEAR)]),

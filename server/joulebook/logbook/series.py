@@ -1,10 +1,10 @@
 """The time series of trips and charge sessions: their integer rows, and the objects that readers get."""
 
 import zlib
-from bisect import bisect_right
-from collections.abc import Sequence
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterator, Sequence
 from datetime import UTC, datetime, timedelta
-from itertools import accumulate, pairwise
+from itertools import accumulate, compress
 from operator import itemgetter, sub
 from typing import Literal, NamedTuple
 
@@ -80,9 +80,11 @@ def parse_points(rows: Sequence[SeriesRow]) -> list[TripPoint]:
     ]
 
 
-def parse_outline(rows: Sequence[SeriesRow]) -> list[tuple[float, float, bool]]:
-    """Return only (lat, lon, is_after_gap) of point rows, without the datetime that parse_points builds for each."""
-    return [(row[1] / COORDINATE_SCALE, row[2] / COORDINATE_SCALE, bool(row[-1])) for row in rows]
+def decode_outline(data: bytes | None) -> Iterator[tuple[float, float, bool]]:
+    """Yield only (lat, lon, is_after_gap) of compressed points, which skips half of their columns."""
+    if columns := _decompress_columns(data):
+        for lat, lon, is_after_gap in zip(columns[1], columns[2], columns[-1], strict=True):
+            yield lat / COORDINATE_SCALE, lon / COORDINATE_SCALE, bool(is_after_gap)
 
 
 def build_sample_row(
@@ -141,7 +143,7 @@ def _spread_energy(energy_kwh: float, spans: list[tuple[int, int]]) -> list[Ener
 
 def find_gaps(rows: Sequence[SeriesRow]) -> list[tuple[datetime, datetime]]:
     """Return the times of the rows on both sides of each gap."""
-    return [(_parse_time(before[0]), _parse_time(after[0])) for before, after in pairwise(rows) if after[-1]]
+    return [(_parse_time(rows[index - 1][0]), _parse_time(rows[index][0])) for index in _list_gap_indexes(rows)]
 
 
 def take_last_rows(rows: Sequence[SeriesRow], duration: timedelta) -> Sequence[SeriesRow]:
@@ -154,14 +156,13 @@ def downsample_rows(rows: Sequence[SeriesRow], max_count: int) -> Sequence[Serie
     """Return at most max_count evenly spaced rows. Both ends of the series are kept, and of gaps while room lasts."""
     if len(rows) <= max_count:
         return rows
-    gap_indexes = [index for index, row in enumerate(rows) if row[-1] and index > 0]
+    gap_indexes = _list_gap_indexes(rows)
     gap_ends = {end for index in gap_indexes[: max_count // 4] for end in (index - 1, index)}
     step_count = max_count - len(gap_ends) - 1
     indexes = sorted(gap_ends | {round(step * (len(rows) - 1) / step_count) for step in range(step_count + 1)})
-    return [rows[0]] + [
-        (*rows[index][:-1], max(row[-1] for row in rows[previous_index + 1 : index + 1]))
-        for previous_index, index in pairwise(indexes)
-    ]
+    # A gap before a dropped row moves to the next kept one.
+    kept_gap_indexes = {indexes[bisect_left(indexes, index)] for index in gap_indexes}
+    return [(*rows[index][:-1], 1) if index in kept_gap_indexes else rows[index] for index in indexes]
 
 
 def compress_rows(rows: Sequence[SeriesRow]) -> bytes | None:
@@ -171,8 +172,16 @@ def compress_rows(rows: Sequence[SeriesRow]) -> bytes | None:
 
 
 def decompress_rows(data: bytes | None) -> list[SeriesRow]:
-    columns = msgspec.msgpack.decode(zlib.decompress(data)) if data else []
-    return list(zip(*map(accumulate, columns), strict=True))
+    return list(zip(*_decompress_columns(data), strict=True))
+
+
+def _decompress_columns(data: bytes | None) -> list[Iterator[int]]:
+    return list(map(accumulate, msgspec.msgpack.decode(zlib.decompress(data)))) if data else []
+
+
+def _list_gap_indexes(rows: Sequence[SeriesRow]) -> list[int]:
+    """Return the index of each row that follows a gap."""
+    return list(compress(range(1, len(rows)), map(itemgetter(-1), rows[1:])))
 
 
 def _quantize(value: float | None, scale: int) -> int:

@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -9,9 +9,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
+from joulebook.time_ranges import END_OF_TIME
 from joulebook.trips.models import Trip
-
-END_OF_TIME = datetime(9999, 1, 1, tzinfo=UTC)
 
 # Its rows come from build_since_parameters. Statements on it can therefore be built once, which matters because
 # building one takes longer than running it for a small batch.

@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import or_, select
 
+from joulebook.bulk import is_in_parameter
 from joulebook.cars.models import Car
 from joulebook.charges.models import ChargeSession
 from joulebook.database import db
@@ -13,18 +14,21 @@ from joulebook.logbook.tariff import TariffSchedule
 from joulebook.tariffs.models import Tariff
 from joulebook.tariffs.schemas import TariffSeason
 
+SELECT_TARIFFS = (
+    select(Tariff)
+    .where(
+        is_in_parameter(Tariff.user_id, "user_ids"), or_(Tariff.is_current, is_in_parameter(Tariff.id, "locked_ids"))
+    )
+    .execution_options(populate_existing=True)
+)
+
 
 def load_session_schedules(sessions: Sequence[ChargeSession], cars: Mapping[UUID, Car]) -> dict[UUID, TariffSchedule]:
     """Return schedules by session id, without the sessions that no tariff prices."""
     users = {car.user_id: car.user for car in cars.values()}
-    tariffs = db.session.scalars(
-        select(Tariff)
-        .where(
-            Tariff.user_id.in_({cars[session.car_id].user_id for session in sessions}),
-            or_(Tariff.is_current, Tariff.id.in_({session.locked_tariff_id for session in sessions})),
-        )
-        .execution_options(populate_existing=True)
-    ).all()
+    user_ids = {cars[session.car_id].user_id for session in sessions}
+    locked_ids = {session.locked_tariff_id for session in sessions if session.locked_tariff_id}
+    tariffs = db.session.scalars(SELECT_TARIFFS, {"user_ids": list(user_ids), "locked_ids": list(locked_ids)}).all()
     current_tariff_ids: dict[tuple[UUID, str], UUID] = {
         (tariff.user_id, tariff.kind): tariff.id for tariff in tariffs if tariff.is_current
     }

@@ -4,15 +4,24 @@ from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
 from joulebook.accounts.models import User
 from joulebook.api.schemas import MoneyTotal
 from joulebook.database import db
 from joulebook.local_time import list_months
-from joulebook.time_ranges import build_month_range, build_range_condition
+from joulebook.time_ranges import build_month_range
 from joulebook.trips.models import Trip
 from joulebook.trips.schemas import TripMonth
+
+SELECT_TOTALS = select(
+    Trip.currency,
+    func.count().label("trip_count"),
+    func.count(Trip.cost_amount).label("priced_count"),
+    func.sum(Trip.distance_km).label("distance_km"),
+    func.sum(Trip.energy_kwh).label("energy_kwh"),
+    func.sum(Trip.cost_amount).label("cost_amount"),
+).order_by(Trip.currency)
 
 
 def compute_trip_months(
@@ -22,22 +31,12 @@ def compute_trip_months(
     months = list_months([trip.start_at for trip in trips], user.zone_info)
     if not months:
         return []
-    month_conditions = [
-        (build_range_condition(Trip.start_at, build_month_range(month, user.zone_info)), month) for month in months
-    ]
+    ranges = [build_month_range(month, user.zone_info) for month in months]
+    is_in_month = [and_(Trip.start_at >= start_at, Trip.start_at < end_at) for start_at, end_at in ranges]
     rows = db.session.execute(
-        select(
-            case(*month_conditions).label("month"),
-            Trip.currency,
-            func.count().label("trip_count"),
-            func.count(Trip.cost_amount).label("priced_count"),
-            func.sum(Trip.distance_km).label("distance_km"),
-            func.sum(Trip.energy_kwh).label("energy_kwh"),
-            func.sum(Trip.cost_amount).label("cost_amount"),
-        )
-        .where(*conditions, or_(*(condition for condition, _ in month_conditions)))
+        SELECT_TOTALS.add_columns(case(*zip(is_in_month, months, strict=True)).label("month"))
+        .where(*conditions, or_(*is_in_month))
         .group_by("month", Trip.currency)
-        .order_by(Trip.currency)
     ).all()
     return [merge_currency_rows(month, [row for row in rows if row.month == month]) for month in months]
 

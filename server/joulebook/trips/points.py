@@ -3,7 +3,7 @@
 from sqlalchemy import delete, literal, select
 
 from joulebook.database import db
-from joulebook.logbook.series import SeriesRow, TripPoint, decompress_rows, parse_outline, parse_points
+from joulebook.logbook.series import SeriesRow, TripPoint, decode_outline, decompress_rows, parse_points
 from joulebook.trips.models import Trip, TripPointChunk
 from joulebook.trips.schemas import OutlinePoint
 
@@ -28,7 +28,7 @@ def load_point_rows(trip: Trip) -> list[SeriesRow]:
 
 def load_trip_outline(trip: Trip) -> list[OutlinePoint]:
     """Return the few points of a thumbnail. That of an open trip can lag behind its route."""
-    outline = parse_outline(decompress_rows(trip.encoded_outline))
+    outline = decode_outline(trip.encoded_outline)
     return [{"lat": lat, "lon": lon, "is_after_gap": is_after_gap} for lat, lon, is_after_gap in outline]
 
 

@@ -1,5 +1,6 @@
 """Converts trip rows to API responses."""
 
+from collections.abc import Sequence
 from typing import Any
 
 from joulebook.accounts.locations import resolve_location_label
@@ -39,26 +40,31 @@ def build_trip_detail(user: User, trip: Trip) -> TripDetail:
     points = parse_points(downsample_rows(rows, MAX_DETAIL_POINT_COUNT))
     return TripDetail(
         **collect_figure_values(user, trip),
-        points=[build_route_point(trip, point) for point in points],
+        points=build_route_points(trip, points),
         gaps=[TripGap(start_at=start_at, end_at=end_at) for start_at, end_at in find_gaps(rows)],
     )
 
 
-def build_route_point(trip: Trip, point: TripPoint) -> RoutePoint:
-    return RoutePoint(
-        t=point.at,
-        lat=point.lat,
-        lon=point.lon,
-        speed=point.speed_kmh,
-        soc=point.soc_pct,
-        energy_kwh=calculate_energy_at_soc(trip, point.soc_pct),
-        is_after_gap=point.is_after_gap,
-    )
+def build_route_points(trip: Trip, points: Sequence[TripPoint]) -> list[RoutePoint]:
+    energies_kwh = calculate_used_energies(trip, [point.soc_pct for point in points])
+    return [
+        {
+            "lat": point.lat,
+            "lon": point.lon,
+            "is_after_gap": point.is_after_gap,
+            "t": point.at,
+            "speed": point.speed_kmh,
+            "soc": point.soc_pct,
+            "energy_kwh": energy_kwh,
+        }
+        for point, energy_kwh in zip(points, energies_kwh, strict=True)
+    ]
 
 
-def calculate_energy_at_soc(trip: Trip, soc_pct: float | None) -> float | None:
+def calculate_used_energies(trip: Trip, socs_pct: Sequence[float | None]) -> list[float | None]:
     """Scale the trip's energy by the SOC used so far, so that the curve ends at trip.energy_kwh."""
-    if soc_pct is None or trip.energy_kwh is None or trip.start_soc is None or trip.end_soc is None:
-        return None
-    used_soc_pct = trip.start_soc - trip.end_soc
-    return round(trip.energy_kwh * (trip.start_soc - soc_pct) / used_soc_pct, 3) if used_soc_pct else 0.0
+    energy_kwh, start_soc, end_soc = trip.energy_kwh, trip.start_soc, trip.end_soc
+    if energy_kwh is None or start_soc is None or end_soc is None:
+        return [None] * len(socs_pct)
+    kwh_per_soc_pct = energy_kwh / (start_soc - end_soc) if start_soc != end_soc else 0.0
+    return [None if soc_pct is None else round((start_soc - soc_pct) * kwh_per_soc_pct, 3) for soc_pct in socs_pct]

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -63,21 +64,18 @@ class TripUpdate(RequestBody):
 IsAfterGap = Annotated[bool, Field(description="Data is missing between the previous point and this one")]
 
 
-# Not a model, because a page has up to 2,400 of them and model instances would dominate its response time.
+# Points are not models, because a response has up to 2,400 of them, and instances would dominate its time.
 class OutlinePoint(TypedDict):
     lat: float
     lon: float
     is_after_gap: IsAfterGap
 
 
-class RoutePoint(ApiModel):
-    lat: float
-    lon: float
-    is_after_gap: IsAfterGap
-    t: Timestamp
-    speed: float | None = Field(description="km/h")
+class RoutePoint(OutlinePoint):
+    t: datetime
+    speed: Annotated[float | None, Field(description="km/h")]
     soc: float | None
-    energy_kwh: float | None = Field(description="Energy used since the start of the trip")
+    energy_kwh: Annotated[float | None, Field(description="Energy used since the start of the trip")]
 
 
 class TripGap(ApiModel):

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Bundle
 
 from joulebook.accounts.models import User
 from joulebook.api.pagination import fetch_page
-from joulebook.bulk import is_any_of
+from joulebook.bulk import is_in_parameter
 from joulebook.database import db
 from joulebook.trips.models import Trip
 from joulebook.trips.months import compute_trip_months
@@ -15,14 +15,15 @@ from joulebook.trips.queries import build_trip_conditions, get_user_trip
 from joulebook.trips.responses import build_trip_detail, build_trip_summary
 from joulebook.trips.schemas import TripDetail, TripPage, TripPageQuery, TripUpdate
 
+SELECT_KEYS = select(Bundle[Any]("key", Trip.id, Trip.start_at))
+SELECT_TRIPS = select(Trip).where(is_in_parameter(Trip.id, "trip_ids")).order_by(Trip.start_at.desc(), Trip.id.desc())
+
 
 def fetch_trip_page(user: User, query: TripPageQuery) -> TripPage:
     conditions = build_trip_conditions(user, query)
     # The keys come from the index alone, however many trips a filter skips.
-    keys = select(Bundle[Any]("key", Trip.id, Trip.start_at)).where(*conditions)
-    page = fetch_page(keys, query, Trip.start_at, Trip.id)
-    is_on_page = is_any_of(Trip.id, [key.id for key in page.rows])
-    trips = db.session.scalars(select(Trip).where(is_on_page).order_by(Trip.start_at.desc(), Trip.id.desc())).all()
+    page = fetch_page(SELECT_KEYS.where(*conditions), query, Trip.start_at, Trip.id)
+    trips = db.session.scalars(SELECT_TRIPS, {"trip_ids": [key.id for key in page.rows]}).all()
     return TripPage(
         items=[build_trip_summary(user, trip) for trip in trips],
         months=compute_trip_months(user, conditions, trips),
