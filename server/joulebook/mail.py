@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
@@ -8,6 +9,8 @@ from urllib.parse import unquote
 from pydantic import AnyUrl
 
 SMTP_TIMEOUT_SECONDS = 5
+EMAIL_RETRY_INTERVAL = timedelta(minutes=1)
+EMAIL_RETRY_PERIOD = timedelta(hours=6)
 DEFAULT_PORT_BY_SCHEME = {"smtps": 465, "smtp+starttls": 587, "smtp": 25}
 
 

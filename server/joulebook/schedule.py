@@ -12,7 +12,7 @@ from joulebook.auth.tasks import purge_expired_credentials
 from joulebook.recompute.tasks import process_recompute_requests
 from joulebook.settings import Settings
 from joulebook.telemetry.tasks import PROCESSING_INTERVAL, process_telemetry, purge_telemetry
-from joulebook.tesla.tasks import dispatch_tesla_upkeep
+from joulebook.tesla.tasks import dispatch_tesla_upkeep, email_expired_links, purge_tesla_cleanups
 
 PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
     (process_telemetry, PROCESSING_INTERVAL),
@@ -23,6 +23,8 @@ PERIODIC_TASKS: list[tuple["Task[[], None]", timedelta]] = [
     (erase_deleted_records, timedelta(seconds=30)),
     (deliver_alerts, timedelta(seconds=5)),
     (dispatch_tesla_upkeep, timedelta(seconds=5)),
+    (email_expired_links, timedelta(seconds=30)),
+    (purge_tesla_cleanups, timedelta(hours=1)),
 ]
 
 

@@ -1,8 +1,11 @@
+import psycopg
 from alembic import command
 
 from dev.databases import build_alembic_config, create_scratch_database, prepare_database
 from joulebook.database import db
 from tests.history import record_resources
+
+VIN = "5YJ3E1EB5NF000001"
 
 
 def test_migrations_produce_the_schema_of_the_models(settings):
@@ -30,3 +33,19 @@ def test_upgrade_from_revision_0001_keeps_every_record(settings, car, client, cl
 
     export = client.post("/export", json={"format": "json"}).json
     assert (export, export["trips"][0]["tags"]) == (expected_export, "work")
+
+
+def test_upgrade_from_revision_0001_keeps_and_dates_a_queued_tesla_cleanup(settings):
+    with create_scratch_database(settings.database_url) as database_url:
+        command.downgrade(build_alembic_config(database_url), "0001")
+        with psycopg.connect(database_url) as connection:
+            connection.execute(
+                "INSERT INTO tesla_cleanups (id, region, vin, due_at) VALUES (gen_random_uuid(), 'eu', %s, now())",
+                [VIN],
+            )
+
+        prepare_database(database_url)
+
+        with psycopg.connect(database_url) as connection:
+            rows = connection.execute("SELECT vin, created_at >= due_at FROM tesla_cleanups").fetchall()
+    assert rows == [(VIN, True)]

@@ -14,14 +14,12 @@ from joulebook.auth.models import AuthSession
 from joulebook.cars.models import Car
 from joulebook.database import db
 from joulebook.logbook.alert_types import CATEGORY_BY_ALERT_TYPE
-from joulebook.mail import MailError
+from joulebook.mail import EMAIL_RETRY_INTERVAL, EMAIL_RETRY_PERIOD, MailError
 from joulebook.services import get_now, get_services
 
 BATCH_SIZE = 200
 EMAIL_CATEGORIES = ("charge", "security")
 EMAIL_DELAY = timedelta(minutes=2)
-EMAIL_RETRY_INTERVAL = timedelta(minutes=1)
-EMAIL_RETRY_PERIOD = timedelta(hours=6)
 EMAIL_FOOTER = (
     "You get this email because none of your devices showed the alert. "
     "You can turn these emails off in Joulebook, under Settings, Alerts."

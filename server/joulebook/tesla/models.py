@@ -2,11 +2,13 @@ from datetime import UTC, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, Uuid, func
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from joulebook.cars.models import Car
 from joulebook.database import Base, CarForeignKey, UserForeignKey, UuidPrimaryKey
+from joulebook.services import get_now
 from joulebook.tesla.settings import Region
 
 # Sorts before every scheduled run, so a user's request does not wait behind the periodic ones.
@@ -74,3 +76,17 @@ class TeslaCleanup(Base):
     subject: Mapped[str | None]
     encrypted_refresh_token: Mapped[bytes | None]
     due_at: Mapped[datetime] = mapped_column(default=DUE_IMMEDIATELY, index=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_now, server_default=func.now())
+
+
+class ExpiryEmail(Base):
+    """An email about one expiry of an authorization that the SMTP server has yet to accept."""
+
+    __tablename__ = "tesla_expiry_emails"
+
+    id: Mapped[UuidPrimaryKey]
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("tesla_accounts.id", ondelete="CASCADE"), index=True)
+    # The cars whose recording the expiry stopped.
+    car_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+    due_at: Mapped[datetime] = mapped_column(default=DUE_IMMEDIATELY)

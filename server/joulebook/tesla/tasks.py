@@ -6,18 +6,21 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import exists, select, update
+from sqlalchemy import delete, exists, select, update
 
 from joulebook.database import db
 from joulebook.services import get_now
 from joulebook.tesla.cleanup import run_cleanup
 from joulebook.tesla.errors import TeslaError
+from joulebook.tesla.expiry_emails import send_due_expiry_emails
 from joulebook.tesla.models import DUE_IMMEDIATELY, CarLink, TeslaAccount, TeslaCleanup
 from joulebook.tesla.sync import sync_account
 
 SYNC_INTERVAL = timedelta(hours=1)
 SETUP_SYNC_INTERVAL = timedelta(minutes=10)
 RETRY_INTERVAL = timedelta(minutes=2)
+# A cleanup holds a VIN or a token of a deleted account, whose records must be gone within 30 days, backups included.
+CLEANUP_LIFETIME = timedelta(days=7)
 # With a run every 5 s, this stays under Tesla's 20 authentication requests a second.
 BATCH_SIZE = 20
 
@@ -51,6 +54,20 @@ def sync_tesla_account(account_id: str) -> None:
         logger.warning("Sync of Tesla account %s failed: %s", account_id, error)
     else:
         _schedule_next_sync(UUID(account_id))
+
+
+@shared_task
+def purge_tesla_cleanups() -> None:
+    statement = delete(TeslaCleanup).where(TeslaCleanup.created_at <= get_now() - CLEANUP_LIFETIME)
+    cleanup_ids = db.session.scalars(statement.returning(TeslaCleanup.id)).all()
+    db.session.commit()
+    if cleanup_ids:
+        logger.error("Abandoned %d Tesla cleanups after %d days", len(cleanup_ids), CLEANUP_LIFETIME.days)
+
+
+@shared_task
+def email_expired_links() -> None:
+    send_due_expiry_emails()
 
 
 def _claim_due_rows(model: type[TeslaAccount] | type[TeslaCleanup]) -> Sequence[UUID]:

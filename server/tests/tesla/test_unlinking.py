@@ -1,8 +1,10 @@
+import pytest
 from sqlalchemy import func, select
 
 from joulebook.database import db
 from joulebook.tesla.models import CarLink, TeslaAccount, TeslaCleanup
 from joulebook.tesla.service import unlink_user
+from joulebook.tesla.tasks import purge_tesla_cleanups
 from tests.factories import create_client, create_user
 
 
@@ -68,3 +70,15 @@ def test_account_deletion_completes_during_an_outage_and_the_removal_is_retried(
 
     assert (response.status_code, config_count_during_outage) == (204, 1)
     assert (tesla.configs, tesla.grants, count_tesla_rows()) == ({}, [], 0)
+
+
+@pytest.mark.parametrize(("outage_days", "expected_count"), [(6, 2), (7, 0)])
+def test_cleanups_that_tesla_never_answers_are_deleted_after_seven_days(client, tesla, outage_days, expected_count):
+    tesla.link_car(client)
+    tesla.set_outage("unavailable")
+    client.delete("/account")
+    tesla.run_upkeep(days=outage_days)
+
+    purge_tesla_cleanups()
+
+    assert count_tesla_rows() == expected_count
