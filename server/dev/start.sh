@@ -5,9 +5,12 @@ set -e
 
 python -m dev.prepare
 
-exec concurrently --kill-others --names api,worker,consumer,tools,app \
+worker="celery --app dev.worker --quiet worker --pool solo --without-gossip --without-mingle"
+
+exec concurrently --kill-others --names api,worker,background,consumer,tools,app \
   "exec gunicorn --config python:dev.gunicorn_config" \
-  "exec celery --app dev.worker --quiet worker --beat --scheduler celery.beat:Scheduler --pool solo --without-gossip --without-mingle" \
+  "exec $worker --queues celery --hostname celery@%h --beat --scheduler celery.beat:Scheduler" \
+  "exec $worker --queues background,tesla --hostname background@%h" \
   "exec python -m dev.consumer" \
   "exec python -m dev.control.server" \
   "$@"

@@ -3,10 +3,11 @@
 import gc
 
 from celery import Celery
-from celery.signals import worker_init
+from celery.signals import celeryd_after_setup, worker_init
 
 from joulebook.app import create_app
 from joulebook.logs import configure_logging
+from joulebook.schedule import BACKGROUND_QUEUE, TESLA_QUEUE
 from joulebook.telemetry.towns import load_gazetteer
 
 celery: Celery = create_app().extensions["celery"]
@@ -19,3 +20,11 @@ def prepare_worker(**_: object) -> None:
     load_gazetteer()
     # Otherwise each full collection traverses the gazetteer's 150,000 places, and stalls a batch.
     gc.freeze()
+
+
+@celeryd_after_setup.connect
+def add_background_queue(**_: object) -> None:
+    """Keep a deployment complete whose only workers have `--queues celery` and `--queues tesla`."""
+    queues = celery.amqp.queues
+    if TESLA_QUEUE in queues.consume_from:
+        queues.select_add(queues[BACKGROUND_QUEUE])

@@ -7,7 +7,7 @@ from joulebook.telemetry.retention import purge_expired_records
 
 PROCESSING_INTERVAL = timedelta(seconds=2)
 TIMEOUT_DELAY = timedelta(seconds=5)
-# Returns the worker to the queue, where sign-in mails and alert deliveries wait.
+# Returns the worker to the queue, where alert deliveries wait.
 MAX_BATCHES_PER_TASK = 8
 
 

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, time
 
 import pytest
 
-from joulebook.alerts.tasks import deliver_alerts
+from joulebook.alerts.tasks import deliver_alerts, email_alerts
 from tests.alerts.helpers import change_rules
 from tests.factories import create_alert, create_client, save_row
 
@@ -74,7 +74,7 @@ def test_alert_scheduled_on_a_device_that_signed_out_is_emailed(client, schedule
     deliver_alerts()
 
     clock.advance_time(minutes=2)
-    deliver_alerts()
+    email_alerts()
 
     assert len(mailer.emails) == 1
 

@@ -4,7 +4,7 @@ from unittest.mock import Mock
 import pytest
 
 from joulebook.alerts.delivery import deliver_due_alerts
-from joulebook.alerts.tasks import deliver_alerts
+from joulebook.alerts.tasks import deliver_alerts, email_alerts
 from joulebook.database import db
 from joulebook.mail import MailError
 from tests.alerts.helpers import change_rules
@@ -26,6 +26,7 @@ def deliver_after(clock):
     def deliver_after(**duration):
         clock.advance_time(**duration)
         deliver_alerts()
+        email_alerts()
 
     return deliver_after
 

@@ -22,6 +22,11 @@ COMMANDS = {
     "beat": "celery --app joulebook.worker beat --scheduler celery.beat:Scheduler",
     "consumer": "flask --app joulebook.app telemetry consume",
 }
+QUEUE_WORKER_COMMANDS = {
+    queue: f"celery --app joulebook.worker worker --queues {queue} --hostname {queue}@%h "
+    f"--concurrency {concurrency} --without-gossip --without-mingle"
+    for queue, concurrency in {"celery": 2, "background": 4, "tesla": 4}.items()
+}
 NAMESPACE = "faults"
 SIGN_IN_ADDRESS_REQUEST_COUNT = 5
 

@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+from contextlib import contextmanager
 from threading import Event, Thread
 
 from aiosmtpd.controller import Controller
@@ -90,3 +91,13 @@ class HttpServer:
             self.stalled_paths.append(environ["PATH_INFO"])
             self.responses_enabled.wait()
         return self.wsgi_app(environ, start_response)
+
+
+@contextmanager
+def stall_responses(server):
+    server.stalled_paths.clear()
+    server.responses_enabled.clear()
+    try:
+        yield
+    finally:
+        server.responses_enabled.set()

@@ -15,6 +15,7 @@ from joulebook.database import db
 from joulebook.tesla.models import CarLink
 from tests.factories import create_car, create_token, create_user
 from tests.faults.recording import query_value
+from tests.faults.servers import stall_responses
 
 COUNT_IDLE_TRANSACTIONS = text(
     "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND state = 'idle in transaction'"
@@ -28,16 +29,6 @@ def stop_server(server):
         yield
     finally:
         server.start()
-
-
-@contextmanager
-def stall_responses(server):
-    server.stalled_paths.clear()
-    server.responses_enabled.clear()
-    try:
-        yield
-    finally:
-        server.responses_enabled.set()
 
 
 def get_error(response):

@@ -4,15 +4,16 @@ import pytest
 
 from joulebook.settings import Settings
 from joulebook.tesla.settings import TeslaSettings
-from tests.faults.deployment import COMMANDS, MIGRATION_COMMAND, SERVER_DIRECTORY
+from tests.faults.deployment import COMMANDS, MIGRATION_COMMAND, QUEUE_WORKER_COMMANDS, SERVER_DIRECTORY
 
 DOCS_DIRECTORY = SERVER_DIRECTORY.parent / "docs"
 
 
 def test_documented_commands_are_those_under_test():
     page = (DOCS_DIRECTORY / "deployment.md").read_text()
+    commands = [*COMMANDS.values(), *QUEUE_WORKER_COMMANDS.values(), MIGRATION_COMMAND]
 
-    assert [command for command in (*COMMANDS.values(), MIGRATION_COMMAND) if f"`{command}`" not in page] == []
+    assert [command for command in commands if f"`{command}`" not in page] == []
 
 
 def test_every_variable_is_documented():
