@@ -3,15 +3,7 @@
 from datetime import timedelta
 
 from joulebook.charges.models import ChargeSession
-from joulebook.logbook.series import (
-    ChargeSample,
-    EnergyInterval,
-    EnergySource,
-    decompress_rows,
-    parse_energy_intervals,
-    parse_samples,
-    take_last_rows,
-)
+from joulebook.logbook.series import ChargeSample, EnergySource, decompress_rows, parse_samples, take_last_rows
 
 
 def load_charge_samples(session: ChargeSession) -> list[ChargeSample]:
@@ -22,8 +14,8 @@ def load_last_charge_samples(session: ChargeSession, duration: timedelta) -> lis
     return parse_samples(take_last_rows(decompress_rows(session.encoded_curves), duration))
 
 
-def load_energy_intervals(session: ChargeSession) -> list[EnergyInterval]:
-    """Return when power flowed, oldest first. The energies add up to energy_added_kwh, unless it is unrecorded."""
-    counter: EnergySource = "dc_counter" if session.is_dc else "ac_counter"
-    source: EnergySource = "power_integral" if session.energy_estimated else counter
-    return parse_energy_intervals(decompress_rows(session.encoded_curves), source)
+def get_energy_source(session: ChargeSession) -> EnergySource:
+    """Return the column of the curves that ends at energy_added_kwh."""
+    if session.energy_estimated:
+        return "power_integral"
+    return "dc_counter" if session.is_dc else "ac_counter"

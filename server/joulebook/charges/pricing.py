@@ -1,9 +1,10 @@
 """A session's cost, from the owner's entry or else from its tariff."""
 
-from joulebook.charges.curves import load_energy_intervals
+from joulebook.charges.curves import get_energy_source
 from joulebook.charges.models import ChargeSession
-from joulebook.logbook.cost import SessionCost, calculate_flat_cost, calculate_tariff_cost
+from joulebook.logbook.cost import SessionCost, calculate_curve_cost, calculate_flat_cost
 from joulebook.logbook.money import Money
+from joulebook.logbook.series import decompress_rows
 from joulebook.logbook.tariff import TariffSchedule
 
 
@@ -16,7 +17,9 @@ def calculate_session_cost(session: ChargeSession, schedule: TariffSchedule | No
         return SessionCost(
             calculate_flat_cost(session.energy_added_kwh, session.override_rate, session.override_currency)
         )
-    return calculate_tariff_cost(schedule, load_energy_intervals(session)) if schedule else None
+    if schedule is None:
+        return None
+    return calculate_curve_cost(schedule, decompress_rows(session.encoded_curves), get_energy_source(session))
 
 
 def store_session_cost(session: ChargeSession, schedule: TariffSchedule | None) -> None:

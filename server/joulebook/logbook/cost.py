@@ -6,7 +6,14 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from joulebook.logbook.money import Money, convert_energy_to_decimal, round_amount, round_preserving_total
-from joulebook.logbook.series import EnergyInterval
+from joulebook.logbook.series import (
+    EnergyInterval,
+    EnergySource,
+    SeriesRow,
+    drop_inner_rows,
+    get_time_bounds,
+    parse_energy_intervals,
+)
 from joulebook.logbook.tariff import TariffPeriod, TariffSchedule, split_by_tariff_period
 
 AVERAGE_PRICE_DECIMAL_PLACES = 4
@@ -29,6 +36,13 @@ class SessionCost:
 
 def calculate_flat_cost(energy_kwh: float, price_per_kwh: Decimal, currency: str) -> Money:
     return Money(round_amount(convert_energy_to_decimal(energy_kwh) * price_per_kwh, currency), currency)
+
+
+def calculate_curve_cost(schedule: TariffSchedule, rows: Sequence[SeriesRow], source: EnergySource) -> SessionCost:
+    """Parse only the rows around each price change, because an active session is priced again for every record."""
+    for period in split_by_tariff_period(schedule, *get_time_bounds(rows)) if rows else ():
+        rows = drop_inner_rows(rows, source, period.start_at, period.end_at)
+    return calculate_tariff_cost(schedule, parse_energy_intervals(rows, source))
 
 
 def calculate_tariff_cost(schedule: TariffSchedule, intervals: Sequence[EnergyInterval]) -> SessionCost:

@@ -4,7 +4,7 @@ import zlib
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterator, Sequence
 from datetime import UTC, datetime, timedelta
-from itertools import accumulate, compress
+from itertools import accumulate, compress, islice
 from operator import itemgetter, sub
 from typing import Literal, NamedTuple
 
@@ -139,6 +139,34 @@ def _spread_energy(energy_kwh: float, spans: list[tuple[int, int]]) -> list[Ener
         EnergyInterval(_parse_time(start), _parse_time(end), energy_kwh * ((end - start) / duration if duration else 1))
         for start, end in spans
     ]
+
+
+def drop_inner_rows(
+    rows: Sequence[SeriesRow], source: EnergySource, start_at: datetime, end_at: datetime
+) -> Sequence[SeriesRow]:
+    """Merge the energy intervals that lie well inside start_at..end_at, by dropping their rows.
+
+    The energies are running totals, so the remaining rows put the same energy before, inside and after that range.
+    """
+    column = ENERGY_COLUMNS[source]
+
+    def is_interval_end(index: int) -> bool:
+        return rows[index][0] > rows[index - 1][0] and rows[index][column] > rows[index - 1][column]
+
+    inner_indexes = range(
+        max(1, bisect_right(rows, start_at.timestamp() * TIME_SCALE, key=itemgetter(0))),
+        bisect_left(rows, end_at.timestamp() * TIME_SCALE, key=itemgetter(0)),
+    )
+    # The first interval that ends inside the range can start before it. The second cannot.
+    first_ends = list(islice(filter(is_interval_end, inner_indexes), 3))
+    if len(first_ends) < 3:
+        return rows
+    last_end = next(filter(is_interval_end, reversed(inner_indexes)))
+    return [*rows[: first_ends[1] + 1], *rows[last_end:]]
+
+
+def get_time_bounds(rows: Sequence[SeriesRow]) -> tuple[datetime, datetime]:
+    return _parse_time(rows[0][0]), _parse_time(rows[-1][0])
 
 
 def find_gaps(rows: Sequence[SeriesRow]) -> list[tuple[datetime, datetime]]:

@@ -4,11 +4,11 @@ from itertools import pairwise
 from zoneinfo import ZoneInfo
 
 import pytest
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from joulebook.logbook.cost import calculate_flat_cost, calculate_tariff_cost
-from joulebook.logbook.series import EnergyInterval
+from joulebook.logbook.cost import calculate_curve_cost, calculate_flat_cost, calculate_tariff_cost
+from joulebook.logbook.series import EnergyInterval, build_sample_row, parse_energy_intervals
 from joulebook.logbook.tariff import Season, TariffSchedule, Window, WindowDays, WindowLabel, split_by_tariff_period
 
 BERLIN = ZoneInfo("Europe/Berlin")
@@ -138,6 +138,30 @@ def test_breakdown_adds_up_to_total_in_any_time_zone(windows, timezone, currency
     assert sum(line.amount for line in cost.lines) == cost.total.amount
     assert float(cost.total.amount) == pytest.approx(exact_total, abs=half_minor_unit + 1e-4)
     assert sum(line.energy_kwh for line in cost.lines) == pytest.approx(sum(energy for _, energy in steps))
+
+
+@st.composite
+def draw_sample_rows(draw):
+    """Include equal times, rows on a whole minute, pauses, and rows without an increase."""
+    steps = st.tuples(st.sampled_from([0, 30, 60, 900, 3600]), st.sampled_from([0, 0, 0.05, 1.5]), st.booleans())
+    at, energy_kwh, rows = parse_berlin_time("2026-10-24 22:00").timestamp(), 0, []
+    for seconds, added_kwh, is_flowing in draw(st.lists(steps, min_size=20, max_size=60)):
+        at, energy_kwh = at + seconds, energy_kwh + added_kwh
+        rows.append(build_sample_row(at, 11, 50, (energy_kwh, 0, 0), is_flowing, is_after_gap=False))
+    return rows
+
+
+@settings(max_examples=200)
+@given(rows=draw_sample_rows())
+def test_curve_cost_equals_the_cost_of_all_its_intervals(rows):
+    schedule = build_schedule(build_window(23, 1, "0.2"), build_window(1, 2.5, "0.1"), build_window(2.5, 23, "0.4"))
+    expected_cost = calculate_tariff_cost(schedule, parse_energy_intervals(rows, "ac_counter"))
+
+    cost = calculate_curve_cost(schedule, rows, "ac_counter")
+
+    assert [(line.period, line.amount, pytest.approx(line.energy_kwh)) for line in expected_cost.lines] == [
+        (line.period, line.amount, line.energy_kwh) for line in cost.lines
+    ]
 
 
 @given(windows=draw_windows(), offset_change=st.sampled_from(OFFSET_CHANGES))
