@@ -44,4 +44,4 @@ def stream_account_zip(tables: Sequence[Table]) -> Iterator[bytes]:
     archive = ZipStream(compress_type=ZIP_DEFLATED, compress_level=1)
     for table in [Table("units", ("quantity", "unit"), UNITS.items()), *tables]:
         archive.add((chunk.encode() for chunk in stream_csv(table.header, table.rows)), f"{table.name}.csv")
-    yield from filter(None, archive)
+    yield from archive

@@ -14,7 +14,7 @@ import msgspec
 BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 FLOAT_PRECISION = 6
-ROWS_PER_CHUNK = 1000
+ROWS_PER_CHUNK = 250
 
 Cell = str | int | float | Decimal | bool | datetime | time | UUID | list[Any] | dict[str, Any] | None
 Item = TypeVar("Item")

@@ -61,7 +61,9 @@ def pause_between_chunks(chunks: Iterator[AnyStr]) -> Iterator[AnyStr]:
     """Let gevent serve the process's other requests. A client that keeps up never blocks the stream's writes."""
     resumed_at = time.monotonic()
     for chunk in chunks:
-        yield chunk
+        # The ZIP stream yields empty chunks while its compressor buffers.
+        if chunk:
+            yield chunk
         if time.monotonic() - resumed_at > MAX_BUSY_SECONDS:
             time.sleep(PAUSE_SECONDS)
             resumed_at = time.monotonic()
