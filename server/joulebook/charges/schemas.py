@@ -1,8 +1,10 @@
+from datetime import datetime
 from decimal import Decimal
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, WithJsonSchema, model_validator
+from typing_extensions import TypedDict
 
 from joulebook.api.pagination import PageQuery
 from joulebook.api.schemas import ApiModel, LocalMonth, Money, MoneyTotal, PathParameters, RequestBody, Timestamp
@@ -67,8 +69,9 @@ class LiveCharge(ChargeSummary):
     current_price: ChargePrice | None = Field(description="Null unless the session is active")
 
 
-class ChargeSampleResponse(ApiModel):
-    t: Timestamp
+# Not a model, because a detail has up to 600 of them, and instances would dominate its response time.
+class ChargeSampleResponse(TypedDict):
+    t: datetime
     kw: float | None
     soc: float | None
 
