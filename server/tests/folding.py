@@ -42,7 +42,7 @@ def build_logbook(simulator, *, without=(), lost_records=()):
 
 
 def build_logbook_after_silence(simulator, *values_by_record):
-    """Return the fold after 8 silent hours and one partial record a second for each of values_by_record."""
+    """Return the fold after 8 silent hours, one partial record a second for each of values_by_record, then 2 min."""
     fold = build_logbook(simulator)
     records = [
         {
@@ -53,4 +53,5 @@ def build_logbook_after_silence(simulator, *values_by_record):
         for index, values in enumerate(values_by_record)
     ]
     apply_records(fold, decode_records(records))
+    advance_time(fold, (simulator.now + timedelta(hours=8, minutes=2)).timestamp())
     return fold

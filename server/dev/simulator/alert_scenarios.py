@@ -18,11 +18,12 @@ def _reset_battery(car: CarSimulator) -> CarSimulator:
 def _drain_battery(car: CarSimulator) -> CarSimulator:
     if car.vehicle.soc_pct < 30:
         car.unplug().charge(100, minutes=10, is_dc=True)
-    return car.unplug().park(minutes=3).set_soc(15)
+    # A fall this sudden counts only when the SOC's resend confirms it.
+    return car.unplug().park(minutes=3).set_soc(15).park(minutes=6)
 
 
 def _wait_for_reminder(car: CarSimulator, timezone: ZoneInfo) -> CarSimulator:
-    _drain_battery(car.drive_home()).park(minutes=1)
+    _drain_battery(car.drive_home())
     return car.park(until=get_next_local_time(car.now, REMINDER_TIME, timezone) + timedelta(minutes=1))
 
 
@@ -39,6 +40,6 @@ ALERT_SCENARIOS: dict[str, Callable[[CarSimulator, ZoneInfo], CarSimulator]] = {
     "left_unlocked": lambda car, _: car.park().lock().unlock().park(minutes=11),
     "window_open": lambda car, _: car.park().close_window("rd").open_window("rd").park(minutes=11),
     "low_tire_pressure": lambda car, _: car.set_tire_pressure("rl", 2.9).set_tire_pressure("rl", 2.3).park(minutes=1),
-    "low_battery": lambda car, _: _drain_battery(car).park(minutes=1),
+    "low_battery": lambda car, _: _drain_battery(car),
     "software_update": lambda car, _: _offer_next_update(car).park(minutes=1),
 }

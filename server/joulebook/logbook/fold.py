@@ -1,5 +1,6 @@
 """Applies records and timeouts to a car's state, in the order of their times."""
 
+from collections import deque
 from collections.abc import Iterable
 
 from joulebook.logbook.alert_conditions import update_alert_conditions
@@ -13,6 +14,7 @@ from joulebook.logbook.car_state import (
 )
 from joulebook.logbook.charge_readings import record_session_readings
 from joulebook.logbook.charge_sessions import end_session_for_drive, expire_stall, get_stall_deadline, update_session
+from joulebook.logbook.lookahead import apply_lookahead, collect_lookahead, get_lookahead_seconds
 from joulebook.logbook.signals import Record, UnixTime
 from joulebook.logbook.state import Fold, LogbookState, encode_state
 from joulebook.logbook.trips import expire_trip, get_open_trip, get_trip_deadline, update_trip
@@ -22,17 +24,17 @@ CHECKPOINT_INTERVAL_SECONDS = 30 * 60
 
 
 def apply_records(fold: Fold, records: Iterable[Record]) -> None:
-    """Apply records with increasing times. The first must be newer than the state's last record."""
-    for record in records:
-        _apply_timeouts(fold, record.at)
-        if fold.state.clock >= fold.state.last_checkpoint_at + CHECKPOINT_INTERVAL_SECONDS:
-            _take_checkpoint_if_idle(fold)
-        _apply_record(fold, record)
+    """Apply records with increasing times. The first must be newer than the state's last_received_at."""
+    fold.state.held_records.extend(records)
+    _apply_held_records(fold, fold.state.clock)
 
 
 def advance_time(fold: Fold, now: UnixTime) -> None:
     """Apply the timeouts of a car that has been silent until now, and any change of the fold's settings."""
     state = fold.state
+    _apply_held_records(fold, now)
+    if state.held_records:
+        return
     _apply_timeouts(fold, now)
     if state.last_record_at is None:
         return
@@ -42,6 +44,32 @@ def advance_time(fold: Fold, now: UnixTime) -> None:
 
 
 def get_next_deadline(state: LogbookState) -> UnixTime | None:
+    if state.held_records:
+        return state.held_records[0].at + get_lookahead_seconds(state, state.held_records[0])
+    return _get_timeout_deadline(state)
+
+
+def _apply_held_records(fold: Fold, now: UnixTime) -> None:
+    """Stop at the first record whose lookahead ends after both now and the last record."""
+    state = fold.state
+    queue, state.held_records = deque(state.held_records), []
+    while queue:
+        record = queue[0]
+        _apply_timeouts(fold, record.at)
+        is_checkpoint_due = state.clock >= state.last_checkpoint_at + CHECKPOINT_INTERVAL_SECONDS
+        if is_checkpoint_due and record.at > state.lookahead_end_at:
+            _take_checkpoint_if_idle(fold)
+        if lookahead_seconds := get_lookahead_seconds(state, record):
+            lookahead = collect_lookahead(queue, record.at + lookahead_seconds)
+            if lookahead.end_at > max(now, queue[-1].at):
+                break
+            record = apply_lookahead(state, record, lookahead)
+        _apply_record(fold, record)
+        queue.popleft()
+    state.held_records = list(queue)
+
+
+def _get_timeout_deadline(state: LogbookState) -> UnixTime | None:
     trip_deadline, stall_deadline = get_trip_deadline(state), get_stall_deadline(state)
     if trip_deadline is None or stall_deadline is None:
         return trip_deadline or stall_deadline
@@ -50,7 +78,7 @@ def get_next_deadline(state: LogbookState) -> UnixTime | None:
 
 def _apply_timeouts(fold: Fold, until: UnixTime) -> None:
     state = fold.state
-    while (deadline := get_next_deadline(state)) is not None and deadline <= until:
+    while (deadline := _get_timeout_deadline(state)) is not None and deadline <= until:
         state.clock = deadline
         if deadline == get_trip_deadline(state):
             expire_trip(state)
@@ -85,5 +113,5 @@ def _apply_record(fold: Fold, record: Record) -> None:
 def _take_checkpoint_if_idle(fold: Fold) -> None:
     state = fold.state
     if get_open_trip(state) is None and (state.session is None or state.session.status != "active"):
-        state.last_checkpoint_at = state.clock
-        fold.checkpoints[state.clock] = encode_state(state)
+        state.last_checkpoint_at = state.complete_until
+        fold.checkpoints[state.complete_until] = encode_state(state)

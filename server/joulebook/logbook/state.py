@@ -10,7 +10,7 @@ from msgspec import Struct
 from joulebook.logbook.alert_types import AlertCondition, AlertType
 from joulebook.logbook.drafts import Contact, SeriesTail, SessionDraft, TripDraft
 from joulebook.logbook.geo import Position
-from joulebook.logbook.signals import Signals, UnixTime
+from joulebook.logbook.signals import Record, Signals, UnixTime
 
 
 class Fix(Struct, frozen=True, array_like=True):
@@ -40,11 +40,15 @@ class ChargeStall(Struct, frozen=True, array_like=True):
 
 
 class LogbookState(Struct, omit_defaults=True):
-    # The time of the last record or timeout. A record that is not newer than this is late.
+    # The time of the last applied record or timeout.
     clock: UnixTime = 0
     first_record_at: UnixTime | None = None
     last_record_at: UnixTime | None = None
     last_checkpoint_at: UnixTime = 0
+    # Not applied yet, because the first of them waits for the next SOC readings.
+    held_records: list[Record] = []
+    # The applied records depend on the SOC readings up to this time.
+    lookahead_end_at: UnixTime = 0
 
     signals: Signals = msgspec.field(default_factory=Signals)
     signal_times: dict[str, UnixTime] = {}
@@ -69,6 +73,16 @@ class LogbookState(Struct, omit_defaults=True):
     alert_conditions: dict[AlertType, AlertCondition] = {}
     announced_software_version: str | None = None
 
+    @property
+    def last_received_at(self) -> UnixTime:
+        """The time of the newest applied or held record, or 0 without any."""
+        return self.held_records[-1].at if self.held_records else self.last_record_at or 0
+
+    @property
+    def complete_until(self) -> UnixTime:
+        """A record that is not newer than this is late."""
+        return max(self.clock, self.lookahead_end_at, self.last_received_at)
+
 
 @dataclass(frozen=True)
 class FoldSettings:
@@ -89,7 +103,7 @@ class Fold:
     finished_trips: list[TripDraft] = field(default_factory=list)
     finished_sessions: list[SessionDraft] = field(default_factory=list)
     past_conditions: list[AlertCondition] = field(default_factory=list)
-    # Encoded states by their clock.
+    # Encoded states by their complete_until.
     checkpoints: dict[UnixTime, bytes] = field(default_factory=dict)
 
     @property

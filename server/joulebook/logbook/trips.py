@@ -111,6 +111,13 @@ def end_trip_for_charge(state: LogbookState, at: UnixTime) -> None:
         state.trip.accepts_readings = False
 
 
+def end_trip_for_unrecorded_charge(state: LogbookState) -> None:
+    """End the open trip at its shift to P, else at its last movement. No later reading belongs to it."""
+    expire_trip(state)
+    if state.trip:
+        state.trip.accepts_readings = False
+
+
 def get_trip_deadline(state: LogbookState) -> UnixTime | None:
     trip = get_open_trip(state)
     if trip is None:

@@ -4,6 +4,7 @@ from joulebook.logbook.car_state import SLEEP_TIMEOUT_SECONDS, find_contact_befo
 from joulebook.logbook.charge_sessions import end_session_for_drive, get_resumable_session, replace_session
 from joulebook.logbook.drafts import LATE_READING_SECONDS, Contact, Place, RouteCursor, SessionDraft, TripDraft
 from joulebook.logbook.signals import Record, UnixTime
+from joulebook.logbook.soc_limits import is_change_possible
 from joulebook.logbook.state import MIN_START_INTERVAL_SECONDS, Fold, LogbookState, SocReading
 from joulebook.logbook.trip_route import append_point
 from joulebook.logbook.trips import get_open_trip, replace_trip
@@ -129,7 +130,10 @@ def detect_unrecorded_charge(fold: Fold, at: UnixTime, soc_pct: float) -> None:
     if trip and (trip.first_soc is not None or at > trip.start_at + LATE_READING_SECONDS):
         trip.has_unrecorded_charge = trip.has_unrecorded_charge or (is_charge and trip.parked_at is None)
         return
-    if session and _continues_unrecorded_session(session, at, soc_pct):
+    if is_charge and not is_change_possible(baseline, state.soc_baseline):
+        # No charger is this fast: the battery management system has recalibrated.
+        return
+    if session and _continues_unrecorded_session(session, state.trip, at, soc_pct):
         session.stopped_at, session.end_soc = at, soc_pct
     elif is_charge:
         end_at = trip.start_at if trip else at
@@ -148,9 +152,10 @@ def _is_explained_by_session(state: LogbookState, at: UnixTime) -> bool:
     return state.session is not None and state.session.is_counting(at)
 
 
-def _continues_unrecorded_session(session: SessionDraft, at: UnixTime, soc_pct: float) -> bool:
-    is_recent = at - (session.stopped_at or 0) < SLEEP_TIMEOUT_SECONDS
-    return session.is_unrecorded and is_recent and soc_pct > (session.end_soc or 0)
+def _continues_unrecorded_session(session: SessionDraft, trip: TripDraft | None, at: UnixTime, soc_pct: float) -> bool:
+    stopped_at = session.stopped_at or 0
+    is_same_stop = at - stopped_at < SLEEP_TIMEOUT_SECONDS and (trip is None or trip.start_at < stopped_at)
+    return session.is_unrecorded and is_same_stop and soc_pct > (session.end_soc or 0)
 
 
 def _create_unrecorded_session(

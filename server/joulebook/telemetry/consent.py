@@ -19,6 +19,8 @@ def remove_signals(state: LogbookState, signal_names: Collection[str]) -> None:
     for name in signal_names:
         setattr(state.signals, name, None)
         state.signal_times.pop(name, None)
+        for record in state.held_records:
+            setattr(record.signals, name, None)
 
 
 def remove_location(state: LogbookState) -> None:

@@ -66,9 +66,9 @@ def _erase_trips(logbook: CarLogbook) -> None:
     if state.last_record_at is None:
         return
     remove_trip(state)
-    state.last_checkpoint_at = state.clock
+    state.last_checkpoint_at = state.complete_until
     logbook.encoded_state = encode_state(state)
-    logbook.trips_hidden_until = clock = to_datetime(state.clock)
+    logbook.trips_hidden_until = clock = to_datetime(state.complete_until)
     db.session.merge(Checkpoint(car_id=logbook.car_id, at=clock, encoded_state=logbook.encoded_state))
     purge_history(logbook, clock)
 

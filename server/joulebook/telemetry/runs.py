@@ -108,8 +108,8 @@ def _prepare_run(car: Car, logbook: CarLogbook, pending_span: TimeSpan | None) -
     stored_clock = base_state.clock
     if pending_span:
         first_at, last_at = pending_span
-        last_pending_at = max(last_at.timestamp(), base_state.last_record_at or 0)
-        is_refold = first_at.timestamp() <= stored_clock
+        last_pending_at = max(last_at.timestamp(), base_state.last_received_at)
+        is_refold = first_at.timestamp() <= base_state.complete_until
         if is_refold:
             encoded_state = _rewind_to_checkpoint(logbook, first_at)
             base_state = decode_state(encoded_state)
@@ -139,7 +139,7 @@ def _load_records(runs: list[CarRun]) -> dict[UUID, list[Record]]:
     bounds = [
         {
             "car_id": run.car.id,
-            "after_at": to_datetime(run.base_state.last_record_at or 0),
+            "after_at": to_datetime(run.base_state.last_received_at),
             "last_at": to_datetime(run.last_pending_at),
         }
         for run in runs

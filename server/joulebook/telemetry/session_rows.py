@@ -67,7 +67,9 @@ def _get_scope_start(run: CarRun) -> datetime:
 def _build_columns(run: CarRun, session: SessionDraft, stored_row: StoredRow | None) -> dict[str, Any]:
     place = session.place if run.car.user.has_location_consent else Place(None, session.place.located_at_home)
     # The erasure of location turns a session's coordinates into this flag, which no record can restore.
-    stored_located_at_home = stored_row.located_at_home if stored_row and place.position is None else None
+    # An unrecorded session is exempt, since it loses its place when the odometer shows that the car has moved.
+    is_flag_kept = place.position is None and not session.is_unrecorded
+    stored_located_at_home = stored_row.located_at_home if stored_row and is_flag_kept else None
     return {
         "car_id": run.car.id,
         "start_at": to_datetime(session.start_at),

@@ -62,12 +62,12 @@ def test_preheating_before_charge_is_not_billed_to_session():
 
 def test_energy_of_charge_resumed_offline_is_spread_over_pause():
     simulator = CarSimulator(soc_pct=30).charge(minutes=10).schedule_charge().wait(minutes=3).disconnect()
-    simulator.wait(hours=4).charge(to_soc=80).reconnect()
-    [session] = build_logbook(simulator).sessions
+    reconnected_at = simulator.wait(hours=4).charge(to_soc=80).reconnect().now
+    [session] = build_logbook(simulator.sleep(minutes=2)).sessions
 
     last_interval = parse_energy_intervals(session.samples.rows, "ac_counter")[-1]
 
-    assert last_interval.end_at == simulator.now
+    assert last_interval.end_at == reconnected_at
     assert last_interval.energy_kwh == pytest.approx(session.energy_added_kwh - 11 / 6, abs=0.05)
 
 
@@ -146,7 +146,7 @@ def test_start_soc_from_before_silence_is_replaced_by_waking_reading():
     wake_record = simulator.records[wake_index]
     wake_record["data"] = [item for item in wake_record["data"] if item["key"] != "Soc"]
 
-    [session] = build_logbook(simulator.set_soc(44).wait(seconds=31)).sessions
+    [session] = build_logbook(simulator.set_soc(44).wait(minutes=2)).sessions
 
     assert session.start_soc == 44
 
@@ -154,7 +154,7 @@ def test_start_soc_from_before_silence_is_replaced_by_waking_reading():
 def test_silence_marks_gap_and_does_not_end_session():
     simulator = CarSimulator(soc_pct=30).charge(minutes=10, kw=6).disconnect().wait(minutes=50).reconnect()
 
-    [session] = build_logbook(simulator).sessions
+    [session] = build_logbook(simulator.sleep(minutes=2)).sessions
 
     assert (session.status, session.has_gaps) == ("active", True)
     assert session.energy_added_kwh == pytest.approx(6, abs=0.1)
@@ -230,7 +230,7 @@ def test_counter_sums_increases_across_resets_and_small_falls(readings, expected
 
 @pytest.mark.parametrize(("soc_pct", "expected"), [(54.9, []), (70, [(50, 70, True)])])
 def test_soc_rise_of_five_points_is_unrecorded_charge(soc_pct, expected):
-    sessions = build_logbook(CarSimulator(soc_pct=50).sleep(hours=9).set_soc(soc_pct)).sessions
+    sessions = build_logbook(CarSimulator(soc_pct=50).sleep(hours=9).set_soc(soc_pct).sleep(minutes=2)).sessions
 
     assert [(session.start_soc, session.end_soc, session.is_unrecorded) for session in sessions] == expected
 

@@ -31,7 +31,7 @@ def load_alert_types():
         (lambda car: car.open_window().sleep(minutes=11), ["window_open"]),
         (lambda car: car.set_tire_pressure("rl", 2.5), ["low_tire_pressure"]),
         (lambda car: car.set_tire_pressure("rl", 3.0, has_warning=True), ["low_tire_pressure"]),
-        (lambda car: car.set_soc(19).wait(minutes=1), ["low_battery"]),
+        (lambda car: car.set_soc(19).wait(minutes=6), ["low_battery"]),
         (lambda car: car.offer_update(), ["software_update"]),
         (lambda car: car.unlock().wait(minutes=9).lock().wait(minutes=5), []),
         (lambda car: car.send_values({"DriverSeatOccupied": True}).unlock().open_window().wait(minutes=15), []),
@@ -43,6 +43,23 @@ def test_condition_raises_its_alert(simulator, run_steps, expected_types):
     deliver_new_records(run_steps(simulator))
 
     assert load_alert_types() == expected_types
+
+
+def test_false_soc_reading_raises_no_alert_while_it_waits_for_correction(simulator):
+    deliver_new_records(simulator.sleep(hours=9).send_values({"Soc": 0}).wait(seconds=29))
+
+    deliver_new_records(simulator.wake().wait(minutes=10))
+
+    assert load_alert_types() == []
+
+
+def test_low_soc_after_silence_raises_alert_with_no_further_record(simulator, clock):
+    deliver_new_records(simulator.sleep(hours=9).set_soc(10))
+
+    clock.advance_time(seconds=90)
+    process_due_cars()
+
+    assert load_alert_types() == ["low_battery"]
 
 
 def test_alert_of_silent_car_fires_on_time(simulator, clock):
@@ -96,7 +113,7 @@ def test_refold_repeats_no_alert(simulator):
 
 
 def test_plug_in_reminder_fires_each_evening_at_21_local_time(simulator):
-    deliver_new_records(simulator.set_soc(18).wait(minutes=1))
+    deliver_new_records(simulator.set_soc(18).wait(minutes=6))
     for day_count in range(2):
         deliver_new_records(simulator.sleep(until=REMINDER_AT + timedelta(days=day_count)))
 

@@ -57,6 +57,15 @@ def test_location_erasure_leaves_no_coordinate(user, car, simulator, late_record
     assert load_rows(TripPointChunk, TripPointChunk.first_index) == []
 
 
+def test_location_erasure_covers_held_records(user, simulator):
+    deliver_new_records(simulator.sleep(hours=9).set_soc(90))
+
+    withdraw_and_give_consent_again(user, "location")
+
+    assert "held_records=[Record(" in describe_raw_storage()
+    assert "Position(" not in describe_raw_storage()
+
+
 def test_session_stays_at_home_after_location_erasure_without_cars_flag(user, car, simulator):
     records = simulator.charge(kwh=1, minutes=10).unplug().take_records()
     deliver_records(remove_fields(records, "LocatedAtHome"), simulator.now)

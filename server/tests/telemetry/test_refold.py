@@ -14,6 +14,7 @@ from joulebook.telemetry.models import TelemetryRecord
 from joulebook.telemetry.retention import purge_expired_records
 from joulebook.trips.points import load_trip_points
 from tests.factories import START_TIME, create_car
+from tests.folding import remove_fields
 from tests.telemetry.pipeline import deliver_new_records, deliver_records, load_rows, load_sessions, load_trips
 
 STEPS = {
@@ -24,6 +25,11 @@ STEPS = {
     "long_stop": lambda simulator: simulator.park(minutes=45),
     "silence": lambda simulator: simulator.sleep(minutes=70),
     "unrecorded_drive": lambda simulator: simulator.disconnect().drive(km=4).park(minutes=20).reconnect(),
+    "offline_charge": lambda simulator: (
+        simulator.drive(km=1).disconnect().charge(minutes=3, is_dc=True).drive(km=2).reconnect().drive(km=1)
+    ),
+    "false_soc": lambda simulator: simulator.wait(seconds=30).send_values({"Soc": 0}).wait(seconds=30).wake(),
+    "soc_fall_in_silence": lambda simulator: simulator.sleep(minutes=20).set_soc(12).wait(minutes=2),
     "charge": lambda simulator: simulator.charge(minutes=6),
     "fast_charge": lambda simulator: simulator.park().unplug().charge(minutes=4, is_dc=True).unplug(),
     "interruption": lambda simulator: simulator.charge(minutes=3).interrupt_charge().wait(minutes=40),
@@ -60,6 +66,7 @@ def split_records(records, first_at, last_at):
     max_delay_minutes=60,
     seed=39036,
 )
+@example(step_names=["false_soc", "offline_charge", "soc_fall_in_silence", "false_soc"], max_delay_minutes=2, seed=1)
 def test_any_order_batching_and_duplication_give_same_logbook(user, clock, step_names, max_delay_minutes, seed):
     random = Random(seed)
     ordered_car, shuffled_car = create_car(user), create_car(user)
@@ -81,6 +88,26 @@ def test_any_order_batching_and_duplication_give_same_logbook(user, clock, step_
     deliver_records(simulator.records, simulator.now)
 
     assert describe_logbook(shuffled_car, clock.now) == describe_logbook(ordered_car, clock.now)
+
+
+def test_late_correction_removes_charge_that_false_soc_gave(car, simulator):
+    records = simulator.sleep(hours=9).send_values({"Soc": 100}).wait(seconds=30).wake().records
+    deliver_records(records[:-1], simulator.sleep(hours=1).now)
+    session_count = len(load_sessions(car))
+
+    deliver_records(records[-1:], simulator.now)
+
+    assert (session_count, load_sessions(car)) == (1, [])
+
+
+def test_unrecorded_charge_is_not_at_home_once_odometer_shows_drive(car, simulator):
+    deliver_new_records(simulator)
+    records = simulator.sleep(hours=9).set_soc(90).wait(minutes=1).set_soc(89.9).take_records()
+    deliver_records(remove_fields(records, "Odometer", "Location", "LocatedAtHome"), simulator.now)
+
+    deliver_new_records(simulator.send_values({"Odometer": 12_500}))
+
+    assert [session.location_type for session in load_sessions(car)] == ["other"]
 
 
 def test_revised_trip_keeps_id_tags_and_note(car, simulator):
