@@ -6,7 +6,7 @@ import pytest
 
 from dev.demo.dataset import DATASET_PATH, POINT_SCALES, DemoLogbook, decompress_json, encode_route, renumber_ids
 from joulebook.charges.schemas import ChargeDetail
-from joulebook.trips.schemas import RoutePoint, TripDetail, TripSummary
+from joulebook.trips.schemas import TripDetail, TripSummary
 
 MAX_DATASET_BYTES = 1_500_000
 
@@ -38,7 +38,7 @@ def test_session_details_fit_the_api_schema(dataset):
 
 
 def test_route_holds_every_field_that_a_trip_detail_adds_to_its_summary():
-    point_fields = RoutePoint.model_json_schema()["properties"].keys()
+    point_fields = TripDetail.model_json_schema()["$defs"]["RoutePoint"]["properties"].keys()
 
     assert TripDetail.model_fields.keys() - TripSummary.model_fields.keys() == {"points", "gaps"}
     assert point_fields == {*POINT_SCALES, "isAfterGap"}
