@@ -1,5 +1,5 @@
-import { createContext, useContext, useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { darkColors, lightColors } from './colors';
@@ -25,6 +25,8 @@ export function ThemeProvider({
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  // Native views, such as pickers and the share sheet, take their colors from Appearance.
+  useEffect(() => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference), [preference]);
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme}>{children}</PaperProvider>
