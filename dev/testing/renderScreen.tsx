@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import { type ComponentType, createElement, isValidElement, type ReactElement } from 'react';
 
 import { getAccountQueryOptions } from '@/api/account/hooks';
@@ -9,6 +10,7 @@ import { NavigationRoot } from '@/navigation/NavigationRoot';
 import type { RootStackParamList } from '@/navigation/types';
 import { AppProviders } from '@/root/AppProviders';
 import { startSession } from '@/services/session';
+import { fontAssets } from '@/theme';
 
 import { TEST_TOKEN } from '../api/fixtures/auth';
 import { createTestServices, type TestServices, type TestServicesOptions } from './createTestServices';
@@ -32,8 +34,8 @@ function EmptyScreen(): null {
 }
 
 /**
- * Renders one screen with all providers, signed in, against the in-memory API. As in the app, the account and
- * the cars are loaded first. Pass a component instead of an element if it takes `route` and `navigation` props.
+ * Renders one screen with all providers, signed in, against the in-memory API. As in the app, the fonts, the account
+ * and the cars are loaded first. Pass a component instead of an element if it takes `route` and `navigation` props.
  */
 export async function renderScreen<Props extends object>(
   content: ReactElement | ComponentType<Props>,
@@ -41,6 +43,7 @@ export async function renderScreen<Props extends object>(
 ): Promise<RenderedScreen> {
   const testServices = createTestServices(options);
   const { services } = testServices;
+  await loadAsync(fontAssets);
   await startSession(services, TEST_TOKEN);
   await services.queryClient.prefetchQuery(getAccountQueryOptions(services.api));
   await services.queryClient.prefetchQuery(getCarsQueryOptions(services.api));

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { useCheckRequestStore } from '@/store/checkRequest';
@@ -13,6 +14,9 @@ import { useThemeStore } from '@/store/theme';
 import './libraryWarnings';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// With its default timer, React Query would notify components after the act() scope that caused the change has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   useAutoStartStore.setState(useAutoStartStore.getInitialState());

@@ -2,10 +2,11 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
 
 /** The argument of expo-font's `useFonts`. */
-export const fontAssets = { Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+export const fontAssets = { Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
 
 /** Each weight is its own family: Android synthesizes a bold face when `fontWeight` is set on a loaded font. */
 export const fontFamilies = {
