@@ -1,10 +1,8 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type InfiniteData,
   type QueryClient,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -12,11 +10,9 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/services';
 
-import { fetchListPage, invalidateTopic } from '../pagination';
+import { invalidateTopic, usePagedList, type PagedList } from '../pagination';
 import { queryKeys } from '../queryKeys';
 import type { Charge, ChargeCostUpdate, ChargeDetail, ChargeList, LiveCharge } from './api';
-
-export type ChargesQuery = UseInfiniteQueryResult<InfiniteData<ChargeList>>;
 
 const chargeKeys = {
   active: (carId: string) => [...queryKeys.logbook(carId, 'charges'), 'active'],
@@ -33,16 +29,13 @@ export function useActiveCharge(carId: string): LiveCharge | null | undefined {
   }).data;
 }
 
-export function useCharges(carId: string): ChargesQuery {
-  const { api, queryClient } = useServices();
-  return useInfiniteQuery({
+export function useCharges(carId: string): PagedList<ChargeList> {
+  const { api } = useServices();
+  return usePagedList({
     queryKey: chargeKeys.list(carId),
-    queryFn: ({ pageParam: cursor }) =>
-      fetchListPage(queryClient, { carId, topic: 'charges', cursor }, () =>
-        api.charges.listCharges({ carId, cursor: cursor ?? undefined }),
-      ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    carId,
+    topic: 'charges',
+    requestPage: (cursor) => api.charges.listCharges({ carId, cursor: cursor ?? undefined }),
   });
 }
 

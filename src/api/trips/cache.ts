@@ -3,7 +3,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../queryKeys';
 import type { TripDetail, TripFilter, TripPage, TripSummary } from './api';
 
-export type TripPages = InfiniteData<TripPage>;
+type TripPages = InfiniteData<TripPage>;
 
 export const tripKeys = {
   lists: (carId: string) => [...queryKeys.logbook(carId, 'trips'), 'list'],

@@ -1,27 +1,24 @@
-import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useServices } from '@/services';
 
-import { fetchListPage, invalidateTopic } from '../pagination';
-import type { Trip, TripCount, TripDetail, TripFilter } from './api';
-import { findCachedTrip, tripKeys, type TripPages } from './cache';
+import { invalidateTopic, usePagedList, type PagedList } from '../pagination';
+import type { Trip, TripCount, TripDetail, TripFilter, TripPage } from './api';
+import { findCachedTrip, tripKeys } from './cache';
 
 export function isFilterActive(filter: TripFilter): boolean {
   return Object.values(filter).some((value) => value !== undefined);
 }
 
-export function useTrips(carId: string, filter: TripFilter): UseInfiniteQueryResult<TripPages> {
-  const { api, queryClient } = useServices();
-  return useInfiniteQuery({
+export function useTrips(carId: string, filter: TripFilter): PagedList<TripPage> {
+  const { api } = useServices();
+  return usePagedList({
     queryKey: tripKeys.list(carId, filter),
-    queryFn: ({ pageParam: cursor }) =>
-      fetchListPage(queryClient, { carId, topic: 'trips', filter, cursor }, () =>
-        api.trips.listTrips(carId, filter, cursor),
-      ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    meta: { persist: !isFilterActive(filter) },
+    carId,
+    topic: 'trips',
+    requestPage: (cursor) => api.trips.listTrips(carId, filter, cursor),
+    isPersisted: !isFilterActive(filter),
   });
 }
 

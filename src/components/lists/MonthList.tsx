@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type RefreshControlProps } from 'react-native';
 
+import type { PagedList } from '@/api/pagination';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { layout, spacing, useTheme } from '@/theme';
@@ -10,11 +11,10 @@ import { layout, spacing, useTheme } from '@/theme';
 import { ErrorState } from '../ErrorState';
 import { buildListEntries, cacheMonthLookup, type DatedItem, type ListEntry, type MonthPage } from './entries';
 import { RowFrame } from './RowFrame';
-
-export type MonthListQuery<Page> = UseInfiniteQueryResult<{ pages: Page[] }>;
+import { useVisiblePageRefresh } from './useVisiblePageRefresh';
 
 interface MonthListProps<Item extends DatedItem, Totals extends { month: string }> {
-  query: MonthListQuery<MonthPage<Item, Totals>>;
+  list: PagedList<MonthPage<Item, Totals>>;
   /** Keep both render functions stable, or every visible row renders again. */
   renderRow: (item: Item, isSelected: boolean) => ReactElement;
   renderMonth: (totals: Totals, isNewest: boolean) => ReactElement;
@@ -31,7 +31,7 @@ const getEntryType = (entry: { type: string }): string => entry.type;
 
 /** A paged list with one card of rows under each month's totals. */
 export function MonthList<Item extends DatedItem, Totals extends { month: string }>({
-  query,
+  list,
   renderRow,
   renderMonth,
   selectedId,
@@ -40,10 +40,12 @@ export function MonthList<Item extends DatedItem, Totals extends { month: string
   header,
   ...listProps
 }: MonthListProps<Item, Totals>): ReactElement {
+  const { query } = list;
   const { data, hasNextPage, isFetchingNextPage, isFetchNextPageError, isRefetching, refetch, fetchNextPage } = query;
   const { getLocalMonth } = useFormatters();
   const getCachedMonth = useMemo(() => cacheMonthLookup(getLocalMonth), [getLocalMonth]);
   const entries = useMemo(() => buildListEntries(data?.pages ?? [], getCachedMonth), [data, getCachedMonth]);
+  const onViewableItemsChanged = useVisiblePageRefresh(list, entries);
 
   const renderEntry = useCallback<ListRenderItem<ListEntry<Item, Totals>>>(
     ({ item: entry }) => {
@@ -75,6 +77,7 @@ export function MonthList<Item extends DatedItem, Totals extends { month: string
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: layout.headerHeight }}
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={2}
+      onViewableItemsChanged={onViewableItemsChanged}
       ListHeaderComponent={header}
       ListFooterComponent={hasNextPage ? <NextPageStatus query={query} errorTitle={nextPageErrorTitle} /> : null}
       contentContainerStyle={styles.content}

@@ -10,8 +10,8 @@ export interface MonthPage<Item extends DatedItem, Totals extends { month: strin
 }
 
 export type ListEntry<Item, Totals> =
-  | { type: 'newestMonth' | 'month'; key: string; totals: Totals }
-  | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+  | { type: 'newestMonth' | 'month'; key: string; pageIndex: number; totals: Totals }
+  | { type: 'row'; key: string; pageIndex: number; item: Item; isFirst: boolean; isLast: boolean };
 
 /** Flatten `pages` into one header per month followed by that month's items. */
 export function buildListEntries<Item extends DatedItem, Totals extends { month: string }>(
@@ -20,17 +20,18 @@ export function buildListEntries<Item extends DatedItem, Totals extends { month:
 ): ListEntry<Item, Totals>[] {
   const entries: ListEntry<Item, Totals>[] = [];
   let currentMonth: string | undefined;
-  for (const page of pages) {
+  for (const [pageIndex, page] of pages.entries()) {
     for (const item of page.items) {
       const month = getLocalMonth(item.startAt);
       const totals = month === currentMonth ? undefined : page.months.find((entry) => entry.month === month);
       if (totals) {
-        entries.push({ type: entries.length === 0 ? 'newestMonth' : 'month', key: month, totals });
+        entries.push({ type: entries.length === 0 ? 'newestMonth' : 'month', key: month, pageIndex, totals });
         currentMonth = month;
       }
       const previousEntry = entries.at(-1);
       if (previousEntry?.type === 'row') previousEntry.isLast = false;
-      entries.push({ type: 'row', key: item.id, item, isFirst: previousEntry?.type !== 'row', isLast: true });
+      const isFirst = previousEntry?.type !== 'row';
+      entries.push({ type: 'row', key: item.id, pageIndex, item, isFirst, isLast: true });
     }
   }
   return entries;

@@ -1,2 +1,2 @@
 export { ListDetailScreen, usePaneSelection } from './ListDetailScreen';
-export { MonthList, type MonthListQuery } from './MonthList';
+export { MonthList } from './MonthList';

@@ -18,7 +18,8 @@ export function ChargingScreen(): ReactElement | null {
 function CarCharges({ car }: { car: Car }): ReactElement {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const query = useCharges(car.id);
+  const list = useCharges(car.id);
+  const { query } = list;
   const charges = query.data?.pages.flatMap(({ active, items }) => (active ? [active, ...items] : items)) ?? [];
   const [paneChargeId, selectCharge] = usePaneSelection(charges.map((charge) => charge.id));
 
@@ -30,7 +31,7 @@ function CarCharges({ car }: { car: Car }): ReactElement {
   return (
     <ListDetailScreen
       isLoading={query.isPending}
-      list={<ChargeListPane car={car} query={query} selectedChargeId={paneChargeId} onChargePress={openCharge} />}
+      list={<ChargeListPane car={car} list={list} selectedChargeId={paneChargeId} onChargePress={openCharge} />}
       detail={paneChargeId && <ChargePane key={paneChargeId} car={car} chargeId={paneChargeId} />}
     />
   );

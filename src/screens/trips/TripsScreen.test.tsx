@@ -3,11 +3,12 @@ import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-lib
 import { createMemoryApi, HttpFailure } from '@dev/api';
 import { addAccountRoutes } from '@dev/api/fixtures/account';
 import { TEST_CAR_ID } from '@dev/api/fixtures/cars';
-import { addTripRoutes, buildTrip } from '@dev/api/fixtures/trips';
+import { addTripRoutes, buildDailyTrips, buildTrip } from '@dev/api/fixtures/trips';
 import { FakeFiles } from '@dev/standIns/FakeFiles';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { pressButton } from '@dev/testing/userActions';
 
+import { MAX_OFFLINE_PAGE_COUNT } from '@/api/offlineCopy';
 import { queryKeys } from '@/api/queryKeys';
 import type { Services } from '@/services';
 
@@ -132,6 +133,18 @@ describe('list', () => {
     await invalidateTrips(services);
 
     expect(api.getRequests('get', '/trips')).toHaveLength(previousRequestCount + expectedRequestCount);
+  });
+
+  test('a live update changes a row on screen that is beyond the pages of the offline copy', async () => {
+    const trips = buildDailyTrips(MAX_OFFLINE_PAGE_COUNT + 1);
+    const { services } = await renderTrips({ trips, pageSize: 1 });
+    const lastTitle = new RegExp(`Place ${MAX_OFFLINE_PAGE_COUNT}`);
+    await screen.findByText(lastTitle);
+    trips.forEach((trip) => (trip.distanceKm = 63.1));
+
+    await invalidateTrips(services);
+
+    await waitFor(() => expect(screen.getByRole('button', { name: lastTitle })).toHaveTextContent(/63\.1 km/));
   });
 });
 

@@ -20,7 +20,8 @@ function CarTrips({ car }: { car: Car }): ReactElement {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const [filter, setFilter] = useState<TripFilter>({});
-  const query = useTrips(car.id, filter);
+  const list = useTrips(car.id, filter);
+  const { query } = list;
   const tripIds = query.data?.pages.flatMap((page) => page.items.map((trip) => trip.id)) ?? [];
   const [paneTripId, selectTrip] = usePaneSelection(tripIds);
 
@@ -35,7 +36,7 @@ function CarTrips({ car }: { car: Car }): ReactElement {
       list={
         <TripListPane
           car={car}
-          query={query}
+          list={list}
           filter={filter}
           selectedTripId={paneTripId}
           onFilterChange={setFilter}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Car } from '@/api/cars/api';
-import type { ChargeMonth, ChargeSummary } from '@/api/charges/api';
-import { useRefreshCharges, type ChargesQuery } from '@/api/charges/hooks';
+import type { ChargeList, ChargeMonth, ChargeSummary } from '@/api/charges/api';
+import { useRefreshCharges } from '@/api/charges/hooks';
+import type { PagedList } from '@/api/pagination';
 import { CarSwitcher, IconButton, LoadError, ScreenHeader, usePullToRefresh } from '@/components';
 import { MonthList } from '@/components/lists';
 import { layout, spacing } from '@/theme';
@@ -18,14 +19,15 @@ import { ROW_DIVIDER_INSET, SessionRow } from './SessionRow';
 
 interface ChargeListPaneProps {
   car: Car;
-  query: ChargesQuery;
+  list: PagedList<ChargeList>;
   selectedChargeId: string | undefined;
   onChargePress: (chargeId: string) => void;
 }
 
 const renderMonth = (totals: ChargeMonth): ReactElement => <ChargeMonthHeader totals={totals} />;
 
-export function ChargeListPane({ car, query, selectedChargeId, onChargePress }: ChargeListPaneProps): ReactElement {
+export function ChargeListPane({ car, list, selectedChargeId, onChargePress }: ChargeListPaneProps): ReactElement {
+  const { query } = list;
   const { t } = useTranslation(['charging', 'tariffs']);
   const navigation = useNavigation();
   const { openPendingEditor, costSheet } = useCostEditors();
@@ -58,7 +60,7 @@ export function ChargeListPane({ car, query, selectedChargeId, onChargePress }: 
           // Another car starts at the top.
           key={car.id}
           testID="charge-list"
-          query={query}
+          list={list}
           header={active && <ActiveChargeCard charge={active} onPress={() => onChargePress(active.id)} />}
           renderRow={renderRow}
           renderMonth={renderMonth}

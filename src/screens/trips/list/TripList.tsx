@@ -2,16 +2,15 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RefreshControlProps } from 'react-native';
 
+import type { PagedList } from '@/api/pagination';
 import type { TripMonth, TripPage, TripSummary } from '@/api/trips/api';
-import { MonthList, type MonthListQuery } from '@/components/lists';
+import { MonthList } from '@/components/lists';
 
 import { MonthTotals } from './MonthTotals';
 import { ROW_DIVIDER_INSET, TripRow } from './TripRow';
 
-export type TripsQuery = MonthListQuery<TripPage>;
-
 interface TripListProps {
-  query: TripsQuery;
+  list: PagedList<TripPage>;
   selectedTripId: string | undefined;
   refreshControl: ReactElement<RefreshControlProps>;
   onTripPress: (tripId: string) => void;
@@ -21,7 +20,7 @@ function renderMonth(totals: TripMonth, isNewest: boolean): ReactElement {
   return <MonthTotals totals={totals} isNewest={isNewest} />;
 }
 
-export function TripList({ query, selectedTripId, refreshControl, onTripPress }: TripListProps): ReactElement {
+export function TripList({ list, selectedTripId, refreshControl, onTripPress }: TripListProps): ReactElement {
   const { t } = useTranslation('trips');
   const renderRow = useCallback(
     (trip: TripSummary, isSelected: boolean) => <TripRow trip={trip} isSelected={isSelected} onPress={onTripPress} />,
@@ -30,7 +29,7 @@ export function TripList({ query, selectedTripId, refreshControl, onTripPress }:
   return (
     <MonthList
       testID="trip-list"
-      query={query}
+      list={list}
       renderRow={renderRow}
       renderMonth={renderMonth}
       selectedId={selectedTripId}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Car } from '@/api/cars/api';
-import type { TripFilter } from '@/api/trips/api';
+import type { PagedList } from '@/api/pagination';
+import type { TripFilter, TripPage } from '@/api/trips/api';
 import { isFilterActive, useRefreshTrips, useTripCount } from '@/api/trips/hooks';
 import { CarSwitcher, IconButton, LoadError, ScreenHeader, usePullToRefresh } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -14,12 +15,12 @@ import { ExportSheet } from '../ExportSheet';
 import { EmptyTrips } from './EmptyTrips';
 import { FilterBar } from './FilterBar';
 import { FilterSheet } from './FilterSheet';
-import { TripList, type TripsQuery } from './TripList';
+import { TripList } from './TripList';
 import { TripListSkeleton } from './TripListSkeleton';
 
 interface TripListPaneProps {
   car: Car;
-  query: TripsQuery;
+  list: PagedList<TripPage>;
   filter: TripFilter;
   selectedTripId: string | undefined;
   onFilterChange: (filter: TripFilter) => void;
@@ -28,12 +29,13 @@ interface TripListPaneProps {
 
 export function TripListPane({
   car,
-  query,
+  list,
   filter,
   selectedTripId,
   onFilterChange,
   onTripPress,
 }: TripListPaneProps): ReactElement {
+  const { query } = list;
   const { t } = useTranslation('trips');
   const { clock } = useServices();
   const { getLocalDate } = useFormatters();
@@ -70,7 +72,7 @@ export function TripListPane({
         <TripList
           // Another car or filter starts at the top.
           key={car.id + JSON.stringify(filter)}
-          query={query}
+          list={list}
           selectedTripId={selectedTripId}
           refreshControl={refreshControl}
           onTripPress={onTripPress}
