@@ -87,7 +87,8 @@ export function useCheckLink(carId: string): UseMutationResult<CarLinkList, Erro
   });
 }
 
-export function useRemoveCar(carId: string): UseMutationResult<void, Error, void> {
+/** `onRemoved` runs even though removing the car from the cache may unmount the caller. */
+export function useRemoveCar(carId: string, onRemoved: () => void): UseMutationResult<void, Error, void> {
   const services = useServices();
   const { api, queryClient } = services;
   return useMutation({
@@ -98,6 +99,7 @@ export function useRemoveCar(carId: string): UseMutationResult<void, Error, void
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(carId) });
       void cancelCarAlerts(services, carId);
       void clearRemovedCar(services, carId);
+      onRemoved();
     },
     onSettled: () => refreshCarsAndLinks(queryClient),
   });

@@ -16,7 +16,7 @@ interface RemoveCarSheetProps {
 export function RemoveCarSheet({ car, visible, onClose, onRemoved }: RemoveCarSheetProps): ReactElement {
   const { t } = useTranslation('link');
   const getErrorMessage = useErrorMessage();
-  const removeCar = useRemoveCar(car.id);
+  const removeCar = useRemoveCar(car.id, finishRemoval);
 
   function finishRemoval(): void {
     showToast(t('remove.done', { name: car.name }));
@@ -33,7 +33,7 @@ export function RemoveCarSheet({ car, visible, onClose, onRemoved }: RemoveCarSh
       cancelLabel={t('remove.cancel')}
       loading={removeCar.isPending}
       error={removeCar.error ? getErrorMessage(removeCar.error) : undefined}
-      onConfirm={() => removeCar.mutate(undefined, { onSuccess: finishRemoval })}
+      onConfirm={() => removeCar.mutate()}
       onClose={onClose}
     >
       <Banner tone="neutral" icon="key-outline" message={t('remove.keyHint')} />
