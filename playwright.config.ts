@@ -7,6 +7,7 @@ import { controlUrl, previewPort, previewUrl, serverEnvironment } from './e2e/su
 import { PHONE_VIEWPORT } from './e2e/support/screenshots';
 
 const STARTUP_TIMEOUT_MS = 300_000;
+const BENCHMARK_TIMEOUT_MS = 480_000;
 
 /** Undefined selects the browser of `npx playwright install chromium`. */
 function findChromium(): string | undefined {
@@ -36,6 +37,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.ts', use: { deviceScaleFactor: 1.5 } },
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.bench.ts', timeout: BENCHMARK_TIMEOUT_MS },
   ],
   webServer: [
     {

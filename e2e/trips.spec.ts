@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { getNewestTrip, recordTrip } from './support/trips';
+import { addTag, getNewestTrip, recordTrip } from './support/trips';
 
 async function exportTrips(page: Page, format: 'CSV' | 'GPX'): Promise<string> {
   await page.getByRole('button', { name: 'Export trips' }).click();
@@ -47,10 +47,7 @@ test(
     await expect(rows).toHaveCount(3);
 
     await rows.filter({ hasText: '12.0 km' }).click();
-    await page.getByRole('button', { name: 'Add tag' }).click();
-    await page.getByRole('textbox', { name: 'New tag' }).fill('work');
-    await page.getByRole('button', { name: 'Add', exact: true }).click();
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await addTag(page, 'work');
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('button', { name: 'Tag', exact: true }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'work' }).click();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const TABLET_VIEWPORT = { width: 1180, height: 820 };
 
 interface Variant {
   viewport: { width: number; height: number };
@@ -11,7 +12,7 @@ interface Variant {
 const VARIANTS = {
   light: { viewport: PHONE_VIEWPORT, colorScheme: 'light' },
   dark: { viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
-  tablet: { viewport: { width: 1180, height: 820 }, colorScheme: 'light' },
+  tablet: { viewport: TABLET_VIEWPORT, colorScheme: 'light' },
   'tablet-portrait': { viewport: { width: 820, height: 1180 }, colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 }, colorScheme: 'light' },
   'large-text': { viewport: { width: 375, height: 812 }, colorScheme: 'light', fontScale: 2 },

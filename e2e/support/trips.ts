@@ -1,3 +1,5 @@
+import { expect, type Page } from '@playwright/test';
+
 import type { Trip, TripPage } from '@/api/trips/api';
 
 import type { DevServer, DevUser, SimulatorStep } from './DevServer';
@@ -15,4 +17,12 @@ export async function getNewestTrip(server: DevServer, user: DevUser): Promise<T
   const [trip] = (await server.sendApiRequest<TripPage>(user, 'GET', `/trips?carId=${user.carId}`)).items;
   if (!trip) throw new Error(`Car ${user.carId} has no trip`);
   return trip;
+}
+
+/** Adds `tag` to the trip whose detail is open. */
+export async function addTag(page: Page, tag: string): Promise<void> {
+  await page.getByRole('button', { name: 'Add tag' }).click();
+  await page.getByRole('textbox', { name: 'New tag' }).fill(tag);
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
