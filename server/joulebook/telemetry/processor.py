@@ -131,11 +131,7 @@ def _update_car(run: CarRun) -> None:
 def _build_logbook_row(
     run: CarRun, alert_due_at: UnixTime | None, now: datetime, timeout_delay: timedelta
 ) -> dict[str, Any]:
-    state = run.fold.state
-    # Falling asleep changes no state, but clients are told and a checkpoint is taken.
-    sleep_at = (state.last_record_at or 0) + SLEEP_TIMEOUT_SECONDS
-    due_times = [get_next_deadline(state), alert_due_at, sleep_at if sleep_at > run.horizon else None]
-    due_at = min(filter(None, due_times), default=None)
+    state, due_at = run.fold.state, _find_due_time(run, alert_due_at)
     return {
         "car_id": run.car.id,
         "encoded_state": encode_state(state),
@@ -144,6 +140,17 @@ def _build_logbook_row(
         "processed_at": now,
         "retry_at": None,
     }
+
+
+def _find_due_time(run: CarRun, alert_due_at: UnixTime | None) -> UnixTime | None:
+    state = run.fold.state
+    if state.held_records:
+        # Alerts and sleep wait for the held records too.
+        return get_next_deadline(state)
+    # Falling asleep changes no state, but clients are told and a checkpoint is taken.
+    sleep_at = (state.last_record_at or 0) + SLEEP_TIMEOUT_SECONDS
+    due_times = [get_next_deadline(state), alert_due_at, sleep_at if sleep_at > run.horizon else None]
+    return min(filter(None, due_times), default=None)
 
 
 def _round_up(time: UnixTime) -> datetime:

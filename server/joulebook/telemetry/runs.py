@@ -63,9 +63,7 @@ def run_folds(claims: Sequence[tuple[CarLogbook, Car]], now: datetime) -> list[C
     records_by_car = _load_records(runs)
     for run in runs:
         apply_records(run.fold, records_by_car.get(run.car.id, ()))
-        # A car with new records may have more on their way, so its timeouts wait for a run of their own.
-        run.horizon = run.fold.state.clock if run.last_pending_at else max(run.fold.state.clock, now.timestamp())
-        advance_time(run.fold, run.horizon)
+        run.horizon = _advance_fold(run, now.timestamp())
 
     checkpoints = [
         {"car_id": run.car.id, "at": to_datetime(at), "encoded_state": encoded_state}
@@ -74,6 +72,18 @@ def run_folds(claims: Sequence[tuple[CarLogbook, Car]], now: datetime) -> list[C
     ]
     insert_rows(Checkpoint, checkpoints)
     return runs
+
+
+def _advance_fold(run: CarRun, now: UnixTime) -> UnixTime:
+    """Apply the timeouts that are due, and return the run's horizon."""
+    state = run.fold.state
+    # A refold that held records again would delete the rows that they gave, with their ids and edits.
+    holds_stored_records = bool(state.held_records) and state.held_records[0].at <= run.stored_clock
+    # A car with new records may have more on their way, so its timeouts wait for a run of their own.
+    until = state.clock if run.last_pending_at and not holds_stored_records else max(state.clock, now)
+    advance_time(run.fold, until)
+    # A held record can clear an alert condition that would fire before until.
+    return state.clock if state.held_records else until
 
 
 def _take_pending_ranges(car_ids: list[UUID]) -> dict[UUID, TimeSpan | None]:

@@ -62,6 +62,23 @@ def test_low_soc_after_silence_raises_alert_with_no_further_record(simulator, cl
     assert load_alert_types() == ["low_battery"]
 
 
+def test_condition_that_held_record_clears_raises_no_alert(simulator):
+    simulator.unlock().wait(minutes=9).send_values({"Soc": 0}).wait(seconds=10).lock()
+
+    deliver_new_records(simulator.sleep(minutes=2))
+    deliver_new_records(simulator.wake())
+
+    assert load_alert_types() == []
+
+
+def test_alert_that_falls_due_during_hold_fires_at_its_end(simulator):
+    deliver_new_records(simulator.unlock().wait(minutes=9).send_values({"Soc": 0}).sleep(minutes=2))
+
+    deliver_new_records(simulator.sleep(minutes=4))
+
+    assert load_alert_types() == ["left_unlocked"]
+
+
 def test_alert_of_silent_car_fires_on_time(simulator, clock):
     deliver_new_records(simulator.unlock())
 

@@ -100,6 +100,18 @@ def test_late_correction_removes_charge_that_false_soc_gave(car, simulator):
     assert (session_count, load_sessions(car)) == (1, [])
 
 
+def test_refold_that_ends_with_soc_jump_keeps_id_and_cost_of_unrecorded_session(client, car, simulator):
+    records = simulator.drive(km=2).park(hours=9).set_soc(95).records
+    late_record = records.pop(10)
+    deliver_records(records, simulator.sleep(hours=1).now)
+    [session_id] = [session.id for session in load_sessions(car)]
+    client.put(f"/charges/{session_id}/cost", json={"totalAmount": 7, "currency": "EUR"})
+
+    deliver_records([late_record], simulator.now)
+
+    assert [(session.id, session.cost_amount) for session in load_sessions(car)] == [(session_id, 7)]
+
+
 def test_unrecorded_charge_is_not_at_home_once_odometer_shows_drive(car, simulator):
     deliver_new_records(simulator)
     records = simulator.sleep(hours=9).set_soc(90).wait(minutes=1).set_soc(89.9).take_records()
