@@ -30,7 +30,7 @@ def store_trips(runs: Sequence[CarRun]) -> dict[UUID, datetime]:
     """Return, per car whose trips changed, the time from which they were written again."""
     for run in runs:
         if not run.car.user.has_trips_consent:
-            run.logbook.trips_hidden_until = to_optional_datetime(run.fold.state.last_record_at)
+            run.logbook.trips_hidden_until = to_optional_datetime(run.fold.state.last_received_at or None)
     runs = [run for run in runs if run.car.user.has_trips_consent and _has_changed_trips(run)]
     if not runs:
         return {}

@@ -13,7 +13,7 @@ from joulebook.telemetry.processor import process_due_cars, process_next_batch
 from joulebook.trips.models import TripPointChunk
 from joulebook.trips.points import load_trip_outline, load_trip_points
 from tests.factories import create_car, create_user
-from tests.folding import build_logbook, encode_messages
+from tests.folding import build_logbook, encode_messages, remove_fields
 from tests.telemetry.pipeline import deliver_new_records, deliver_records, load_rows, load_trips
 
 
@@ -141,3 +141,16 @@ def test_trip_driven_without_consent_does_not_appear_after_consent_and_refold(ap
     deliver_records([late_record], simulator.now)
 
     assert [trip.distance_km for trip in load_trips(car)] == pytest.approx([2], abs=0.01)
+
+
+def test_trip_in_records_held_without_consent_does_not_appear_after_consent(app):
+    user = create_user(has_trips_consent=False)
+    car = create_car(user)
+    simulator = CarSimulator(vin=car.vin).sleep(hours=9).set_soc(40).drive(km=0.25).park()
+    records = simulator.take_records()
+    deliver_records(records[:2] + remove_fields(records[2:], "Soc"), simulator.now)
+
+    user.has_trips_consent = True
+    deliver_new_records(simulator.park(minutes=6))
+
+    assert load_trips(car) == []
