@@ -60,7 +60,7 @@ def _apply_held_records(fold: Fold, now: UnixTime) -> None:
         if is_checkpoint_due and record.at > state.lookahead_end_at:
             _take_checkpoint_if_idle(fold)
         if lookahead_seconds := get_lookahead_seconds(state, record):
-            lookahead = collect_lookahead(queue, record.at + lookahead_seconds)
+            lookahead = collect_lookahead(queue, state.signals.soc_pct, record.at + lookahead_seconds)
             if lookahead.end_at > max(now, queue[-1].at):
                 break
             record = apply_lookahead(state, record, lookahead)

@@ -50,8 +50,8 @@ def get_lookahead_seconds(state: LogbookState, record: Record) -> float:
     return CORRECTION_TIMEOUT_SECONDS if is_possible else CONFIRMATION_TIMEOUT_SECONDS
 
 
-def collect_lookahead(records: Iterable[Record], timeout_at: UnixTime) -> Lookahead:
-    """Read records up to their second SOC reading, or up to timeout_at."""
+def collect_lookahead(records: Iterable[Record], previous_soc: float | None, timeout_at: UnixTime) -> Lookahead:
+    """Read records up to their first SOC reading, or their second if the first is a jump, and at most to timeout_at."""
     lookahead = Lookahead(end_at=timeout_at)
     for record in takewhile(lambda record: record.at <= timeout_at, records):
         signals = record.signals
@@ -63,6 +63,9 @@ def collect_lookahead(records: Iterable[Record], timeout_at: UnixTime) -> Lookah
             lookahead.end_at, lookahead.next_soc_reading = record.at, SocReading(record.at, signals.soc_pct)
             break
         lookahead.soc_reading = SocReading(record.at, signals.soc_pct)
+        if previous_soc is None or not is_soc_jump(previous_soc, signals.soc_pct):
+            lookahead.end_at = record.at
+            break
     return lookahead
 
 

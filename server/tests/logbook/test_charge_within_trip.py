@@ -4,6 +4,8 @@ from hypothesis import strategies as st
 
 from dev.simulator import CarSimulator
 from dev.simulator.telemetry import KM_PER_MILE
+from joulebook.logbook.fold import apply_records
+from joulebook.logbook.signals import Record, Signals
 from tests.folding import build_logbook
 
 
@@ -104,3 +106,12 @@ def test_offline_charge_loses_no_distance(km, loss_rate, seed):
     readings = [item for record in simulator.records for item in record["data"] if item["key"] == "Odometer"]
     advance_km = (readings[-1]["value"]["doubleValue"] - readings[0]["value"]["doubleValue"]) * KM_PER_MILE
     assert sum(trip.distance_km for trip in trips) == pytest.approx(advance_km, abs=0.01)
+
+
+def test_records_after_silence_wait_only_for_first_soc_when_it_is_no_jump():
+    fold = build_logbook(CarSimulator(soc_pct=70).drive(km=2))
+    at = fold.state.clock + 180
+
+    apply_records(fold, [Record(at, Signals(speed_kmh=30)), Record(at + 5, Signals(soc_pct=69))])
+
+    assert fold.state.last_record_at == at + 5
