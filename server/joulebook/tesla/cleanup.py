@@ -16,6 +16,7 @@ from joulebook.tesla.models import CarLink, LinkStatus, TeslaAccount, TeslaClean
 from joulebook.tesla.oauth import fetch_partner_token, revoke_refresh_token
 from joulebook.tesla.request_locks import hold_config_lock
 from joulebook.tesla.settings import Region
+from joulebook.tesla.unsaved_tokens import delete_unsaved_tokens, find_unsaved_tokens
 
 
 def stop_recording(link: CarLink, status: LinkStatus) -> None:
@@ -62,9 +63,17 @@ def run_cleanup(cleanup_id: UUID) -> None:
         _remove_config(cleanup.region, cleanup.vin)
     # Tesla keeps one consent per account and application, and another user may still depend on it.
     if cleanup.encrypted_refresh_token and not _has_row(TeslaAccount.subject == cleanup.subject):
-        revoke_refresh_token(get_settings().tesla, decrypt_token(cleanup.encrypted_refresh_token))
+        _revoke_latest_token(cleanup.encrypted_refresh_token)
     db.session.execute(delete(TeslaCleanup).where(TeslaCleanup.id == cleanup_id))
     db.session.commit()
+
+
+def _revoke_latest_token(encrypted_token: bytes) -> None:
+    """encrypted_token is spent if PostgreSQL failed to store its successor."""
+    unsaved_tokens = find_unsaved_tokens(encrypted_token)
+    refresh_token = unsaved_tokens.refresh_token if unsaved_tokens else decrypt_token(encrypted_token)
+    revoke_refresh_token(get_settings().tesla, refresh_token)
+    delete_unsaved_tokens(encrypted_token)
 
 
 def _remove_config(region: Region, vin: str) -> None:

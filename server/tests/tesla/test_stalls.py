@@ -86,6 +86,16 @@ def test_refreshed_token_survives_a_failed_commit(client, settings, check_link):
     assert (response.status_code, get_link(client)["status"]) == (200, "active")
 
 
+def test_unsaved_token_is_revoked_with_the_account(client, tesla, settings, check_link):
+    with reject_rows(settings.database_url, "UPDATE", "tesla_accounts", "true"), pytest.raises(DBAPIError):
+        check_link()
+
+    client.delete("/account")
+    tesla.run_upkeep()
+
+    assert tesla.grants == []
+
+
 def test_refresh_whose_lock_was_lost_with_redis_keeps_the_link(client, tesla, settings, check_link):
     redis = get_services().redis
     with tesla.stall_request(TOKEN_REQUEST, check_link, is_applied_first=True):
