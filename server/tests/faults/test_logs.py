@@ -7,10 +7,15 @@ import pytest
 from psycopg.errors import UniqueViolation
 from sqlalchemy import update
 
+from dev.fake_tesla.links import attach_link
 from dev.waiting import wait_until
 from joulebook.database import db
 from joulebook.logs import create_log_record
+from joulebook.tesla.encryption import decrypt_token
+from joulebook.tesla.models import CarLink, TeslaAccount
+from joulebook.tesla.unsaved_tokens import find_unsaved_tokens
 from joulebook.trips.models import Trip
+from tests.factories import create_car, create_user
 from tests.faults.database_faults import reject_rows
 
 # Every test email is at example.com, and every test position is near 48.1, 11.5.
@@ -108,6 +113,20 @@ def test_celery_logs_failed_task_without_row(deployment, logs, recording):
 
     assert "erase_withdrawn_data" in log_text
     assert not PRIVATE_DATA_PATTERN.search(log_text)
+
+
+def test_worker_logs_failed_token_refresh_without_token(deployment, logs):
+    car = create_car(create_user())
+    with reject_rows(deployment.database_url, "UPDATE OF encrypted_access_token", "tesla_accounts", "true"):
+        attach_link(car)
+        account = db.session.get_one(CarLink, car.id).account
+        account_tokens = [decrypt_token(account.encrypted_access_token), decrypt_token(account.encrypted_refresh_token)]
+        db.session.execute(update(TeslaAccount).values(access_token_expires_at=account.authorized_at))
+        db.session.commit()
+        log_text = logs["worker"].wait_for_text(REJECTION_TEXT)
+
+    tokens = find_unsaved_tokens(account.encrypted_refresh_token)
+    assert [token for token in [*account_tokens, tokens.access_token, tokens.refresh_token] if token in log_text] == []
 
 
 def test_consumer_logs_crash_without_record(deployment, logs, recording):
