@@ -92,4 +92,5 @@ class Deployment:
             "TRUSTED_PROXY_COUNT": "1",
             "SIGN_IN_ADDRESS_LIMIT": f"{SIGN_IN_ADDRESS_REQUEST_COUNT} per hour",
             "API_SESSION_LIMIT": "10000 per minute",
+            "EXPORT_LIMIT": "10000 per minute",
         }

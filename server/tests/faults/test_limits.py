@@ -37,11 +37,11 @@ def test_oversized_body_is_refused_before_it_is_sent(deployment, client_address)
         ({"tags": [str(index) for index in range(MAX_TAG_COUNT + 1)]}, "tags", MAX_TAG_COUNT),
     ],
 )
-def test_trip_edit_past_limit_names_field_and_limit(client, car, body, field, limit):
-    response = client.patch(f"/trips/{create_trip(car).id}", json=body)
+def test_trip_edit_past_limit_names_field_and_limit(deployment, recording, body, field, limit):
+    response = deployment.send_request("PATCH", f"/trips/{create_trip(recording.car).id}", recording.token, json=body)
 
-    assert (response.status_code, response.json["field"]) == (422, field)
-    assert f"at most {limit} " in response.json["message"]
+    assert (response.status_code, response.json()["field"]) == (422, field)
+    assert f"at most {limit} " in response.json()["message"]
 
 
 @pytest.mark.parametrize(
@@ -51,11 +51,13 @@ def test_trip_edit_past_limit_names_field_and_limit(client, car, body, field, li
         ([SEASON | {"windows": [WINDOW] * (MAX_WINDOW_COUNT + 1)}], "tariffs.0.seasons.0.windows", MAX_WINDOW_COUNT),
     ],
 )
-def test_tariff_past_limit_names_field_and_limit(client, seasons, field, limit):
-    response = client.put("/tariffs", json={"tariffs": [{"kind": "home", "currency": "EUR", "seasons": seasons}]})
+def test_tariff_past_limit_names_field_and_limit(deployment, recording, seasons, field, limit):
+    body = {"tariffs": [{"kind": "home", "currency": "EUR", "seasons": seasons}]}
 
-    assert (response.status_code, response.json["field"]) == (422, field)
-    assert f"at most {limit} " in response.json["message"]
+    response = deployment.send_request("PUT", "/tariffs", recording.token, json=body)
+
+    assert (response.status_code, response.json()["field"]) == (422, field)
+    assert f"at most {limit} " in response.json()["message"]
 
 
 @pytest.mark.parametrize("path", ["/auth/code", "/auth/verify"])
