@@ -109,6 +109,11 @@ export class DevServer {
     await this.syncPageClock();
   }
 
+  /** For the rest of the test, real time does not move the server's clock. */
+  async pauseClock(): Promise<void> {
+    await this.sendControlRequest('POST', '/dev/clock/pause');
+  }
+
   async getNow(): Promise<Date> {
     return new Date((await this.sendControlRequest<{ now: string }>('GET', '/dev/clock')).now);
   }

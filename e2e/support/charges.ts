@@ -16,6 +16,8 @@ export async function startChargeAt(
   localTime: string,
   charge: Omit<SimulatorStep, 'step'>,
 ): Promise<void> {
+  // The car keeps charging between steps, so a running clock would add energy that depends on the test's speed.
+  await server.pauseClock();
   // Plugging in takes some seconds.
   await server.advanceClock({ localTime: format(subMinutes(parse(localTime, 'HH:mm', 0), 1), 'HH:mm') });
   await server.runSteps(user.carId, [{ step: 'plugIn' }]);

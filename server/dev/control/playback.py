@@ -29,8 +29,12 @@ WAIT_TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.02
 
 
+def get_dev_clock() -> DevClock:
+    return cast(DevClock, get_services().clock)
+
+
 def set_clock(now: datetime) -> None:
-    cast(DevClock, get_services().clock).set_now(now)
+    get_dev_clock().set_now(now)
 
 
 def advance_clock(until: datetime) -> None:

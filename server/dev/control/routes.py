@@ -8,7 +8,7 @@ from flask import current_app
 from sqlalchemy import delete, select
 
 from dev.clock import ClockReading
-from dev.control.playback import advance_clock, is_consumer_subscribed, play_records, set_clock
+from dev.control.playback import advance_clock, get_dev_clock, is_consumer_subscribed, play_records, set_clock
 from dev.control.schemas import (
     AlertRequest,
     CarPath,
@@ -32,7 +32,6 @@ from joulebook.api.blueprints import create_public_blueprint
 from joulebook.api.errors import ApiError, NotFoundError
 from joulebook.cars.models import Car
 from joulebook.cars.service import list_user_cars
-from joulebook.clock import SystemClock
 from joulebook.database import Base, db
 from joulebook.services import build_redis_key, get_now, get_services
 from joulebook.telemetry.scheduling import lock_logbooks
@@ -106,6 +105,13 @@ def move_clock(body: ClockAdvance) -> ClockReading:
     return _read_clock()
 
 
+@blueprint.post("/dev/clock/pause")
+def pause_clock() -> ClockReading:
+    """Until DELETE /dev/data, the clock moves only with steps and the other clock endpoints."""
+    get_dev_clock().pause()
+    return _read_clock()
+
+
 @blueprint.delete("/dev/data")
 def reset_data() -> None:
     """Delete every account and email, return the clock to the system time, and seed the test login again."""
@@ -119,7 +125,7 @@ def reset_data() -> None:
         for pattern in ("dev:simulator:*", "fake_tesla:*"):
             for key in redis.scan_iter(build_redis_key(pattern), count=10_000):
                 redis.delete(key)
-        set_clock(SystemClock().get_now())
+        get_dev_clock().reset()
         seed_test_login()
 
 

@@ -17,6 +17,10 @@ def read_resource(control, owner, path):
     return control.get(url, headers={"Authorization": f"Bearer {owner['token']}"}).json
 
 
+def read_clock(control):
+    return control.get("/dev/clock").json["now"]
+
+
 def read_state(control, owner):
     return read_resource(control, owner, "/cars/{car_id}/snapshot")["state"]
 
@@ -63,6 +67,23 @@ def test_clock_advances_to_next_local_time(control):
     response = control.post("/dev/clock/advance", json={"localTime": "07:00", "timezone": "Europe/Berlin"})
 
     assert response.json["now"].startswith("2026-09-15T05:00")
+
+
+def test_paused_clock_moves_only_by_request(control):
+    control.post("/dev/clock/pause")
+    control.put("/dev/clock", json={"now": "2026-09-15T05:00:00Z"})
+
+    control.post("/dev/clock/advance", json={"minutes": 6})
+
+    assert read_clock(control) == "2026-09-15T05:06:00Z"
+
+
+def test_reset_resumes_paused_clock(control):
+    control.post("/dev/clock/pause")
+
+    control.delete("/dev/data")
+
+    assert read_clock(control) != read_clock(control)
 
 
 def test_invalid_step_publishes_nothing(control):
