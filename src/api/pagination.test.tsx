@@ -1,4 +1,4 @@
-import { dehydrate, QueryClientProvider } from '@tanstack/react-query';
+import { dehydrate, QueryClientProvider, type InfiniteData } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { TEST_CAR_ID } from '@dev/api/fixtures/cars';
@@ -12,12 +12,14 @@ import type { LiveEvents } from './live/connection';
 import { MAX_OFFLINE_PAGE_COUNT, offlineCopyOptions, serializeOfflineCopy } from './offlineCopy';
 import { invalidateTopic } from './pagination';
 import { queryKeys } from './queryKeys';
-import { tripKeys } from './trips/cache';
+import type { TripPage } from './trips/api';
+import { removeCachedTrip, tripKeys } from './trips/cache';
 import { useTrips } from './trips/hooks';
 
 const PAGE_SIZE = 2;
 const PAGE_COUNT = 12;
 const DEEP_PAGE_INDEX = 9;
+const LIST_KEY = tripKeys.list(TEST_CAR_ID, {});
 const NEW_TRIP = buildTrip({ id: 'new-trip', startAt: '2026-10-02T12:00:00Z' });
 
 /** Loads `pageCount` pages of a trip list that has PAGE_COUNT. */
@@ -56,6 +58,7 @@ async function loadList({ state = 'parked', pageCount = PAGE_COUNT } = {}) {
     loadNextPage,
     emitLogbookEvent: (changed: LiveEvents['logbook']['changed'] = ['trips']) =>
       countRequests(() => live.emit('logbook', { carId: TEST_CAR_ID, changed })),
+    startPageRefresh: (index: number) => act(() => result.current.refreshStalePage([index])),
     showPage: (index: number) => countRequests(() => result.current.refreshStalePage([index])),
     getListedTrips: () => result.current.query.data?.pages.flatMap((page) => page.items) ?? [],
   };
@@ -146,6 +149,46 @@ describe('a stale page', () => {
 
     expect(await showPage(DEEP_PAGE_INDEX)).toBe(1);
   });
+
+  test('does not restore a deleted trip with a response that predates the deletion', async () => {
+    const list = await loadList();
+    const { api, queryClient, trips } = list;
+    await list.emitLogbookEvent();
+    const latePage = queryClient.getQueryData<InfiniteData<TripPage>>(LIST_KEY)?.pages[DEEP_PAGE_INDEX];
+    const deletedTripId = `trip-${DEEP_PAGE_INDEX * PAGE_SIZE}`;
+    let sendLateResponse = (): void => undefined;
+    api.on('get', '/trips', () => new Promise((resolve) => (sendLateResponse = () => resolve(latePage as TripPage))));
+    await list.startPageRefresh(DEEP_PAGE_INDEX);
+    addTripRoutes(api, trips.toSpliced(DEEP_PAGE_INDEX * PAGE_SIZE, 1), PAGE_SIZE);
+    await act(() => removeCachedTrip(queryClient, TEST_CAR_ID, deletedTripId));
+    await act(() => invalidateTopic(queryClient, TEST_CAR_ID, 'trips'));
+
+    await list.countRequests(() => sendLateResponse());
+
+    expect(getIds(list.getListedTrips())).not.toContain(deletedTripId);
+  });
+
+  test('leaves the list invalidated after a failed refetch', async () => {
+    const { api, queryClient, countRequests, emitLogbookEvent, showPage } = await loadList();
+    await emitLogbookEvent();
+    api.failAll('offline');
+    await emitLogbookEvent();
+    api.recover();
+    await showPage(DEEP_PAGE_INDEX);
+
+    const requestCount = await countRequests(() => queryClient.refetchQueries({ queryKey: LIST_KEY, stale: true }));
+
+    expect(requestCount).toBe(MAX_OFFLINE_PAGE_COUNT);
+  });
+});
+
+test('the reset after a consent withdrawal keeps no address of an older page', async () => {
+  const { queryClient, trips, countRequests } = await loadList({ state: 'driving' });
+  trips.forEach((trip) => (trip.endAddr = null));
+
+  await countRequests(() => queryClient.resetQueries({ queryKey: queryKeys.logbooks }));
+
+  expect(JSON.stringify(dehydrate(queryClient))).not.toContain('Place ');
 });
 
 test('a list that was stored without revisions is refreshed', async () => {
@@ -156,7 +199,7 @@ test('a list that was stored without revisions is refreshed', async () => {
   });
 
   await countRequests(() => {
-    queryClient.setQueryData(tripKeys.list(TEST_CAR_ID, {}), { pages, pageParams: [null, pages[0]?.nextCursor] });
+    queryClient.setQueryData(LIST_KEY, { pages, pageParams: [null, pages[0]?.nextCursor] });
     return queryClient.invalidateQueries();
   });
 

@@ -130,10 +130,17 @@ async function loadPage<Page extends ListPage>(
   const page = { ...(await source.requestPage(cursor)), revision };
   const loadedPages = getLoadedPages(queryClient, source);
   const index = findPageIndex(loadedPages, cursor);
-  if (index !== -1 && !signal.aborted) {
-    const pages = replacePage(loadedPages, index, page);
-    const pageParams = pages.map((_, pageIndex) => getPageCursor(pages, pageIndex));
-    queryClient.setQueryData(source.queryKey, { pages, pageParams });
+  // A refetch has started a newer revision during the request.
+  const isOutdated = index > 0 && revision !== loadedPages[0]?.revision;
+  if (index !== -1 && !isOutdated && !signal.aborted) {
+    storePages(queryClient, source.queryKey, replacePage(loadedPages, index, page));
   }
   return page;
+}
+
+function storePages(queryClient: QueryClient, queryKey: QueryKey, pages: ListPage[]): void {
+  const wasInvalidated = queryClient.getQueryState(queryKey)?.isInvalidated;
+  queryClient.setQueryData(queryKey, { pages, pageParams: pages.map((_, index) => getPageCursor(pages, index)) });
+  // setQueryData marks the whole list as fresh, although only one page is.
+  if (wasInvalidated) void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
 }
