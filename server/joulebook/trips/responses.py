@@ -1,4 +1,7 @@
-"""Converts trip rows to API responses."""
+"""Converts trip rows to API responses.
+
+Erasure runs in the background, so a row's locations can outlive the consent for a moment. No response holds them.
+"""
 
 from collections.abc import Sequence
 from typing import Any
@@ -15,6 +18,7 @@ from joulebook.trips.schemas import RoutePoint, TripDetail, TripFigures, TripGap
 MAX_DETAIL_POINT_COUNT = 800
 COMPUTED_FIELD_NAMES = {"start_addr", "end_addr", "wh_per_km"}
 COLUMN_FIELD_NAMES = TripFigures.model_fields.keys() - COMPUTED_FIELD_NAMES
+NULL_COORDINATES = dict.fromkeys(("start_lat", "start_lon", "end_lat", "end_lon"))
 
 
 def collect_figure_values(user: User, trip: Trip) -> dict[str, Any]:
@@ -24,6 +28,7 @@ def collect_figure_values(user: User, trip: Trip) -> dict[str, Any]:
         "start_addr": resolve_location_label(user, start, trip.start_located_at_home, trip.start_label),
         "end_addr": end_addr,
         "wh_per_km": calculate_wh_per_km(trip.energy_kwh, trip.distance_km),
+        **({} if user.has_location_consent else NULL_COORDINATES),
     }
 
 
@@ -32,11 +37,12 @@ def build_trip_figures(user: User, trip: Trip) -> TripFigures:
 
 
 def build_trip_summary(user: User, trip: Trip) -> TripSummary:
-    return TripSummary(**collect_figure_values(user, trip), outline=load_trip_outline(trip))
+    outline = load_trip_outline(trip) if user.has_location_consent else []
+    return TripSummary(**collect_figure_values(user, trip), outline=outline)
 
 
 def build_trip_detail(user: User, trip: Trip) -> TripDetail:
-    rows = load_point_rows(trip)
+    rows = load_point_rows(trip) if user.has_location_consent else []
     points = parse_points(downsample_rows(rows, MAX_DETAIL_POINT_COUNT))
     return TripDetail(
         **collect_figure_values(user, trip),
