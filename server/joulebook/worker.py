@@ -1,11 +1,10 @@
 """The entry point of `celery -A joulebook.worker worker` and `celery -A joulebook.worker beat`."""
 
-import gc
-
 from celery import Celery
 from celery.signals import celeryd_after_setup, worker_init
 
 from joulebook.app import create_app
+from joulebook.garbage_collection import tune_garbage_collection
 from joulebook.logs import configure_logging
 from joulebook.schedule import BACKGROUND_QUEUE, TESLA_QUEUE
 from joulebook.telemetry.towns import load_gazetteer
@@ -18,8 +17,7 @@ configure_logging()
 def prepare_worker(**_: object) -> None:
     """Run before the pool forks, so that its processes share the gazetteer and no batch waits for it."""
     load_gazetteer()
-    # Otherwise each full collection traverses the gazetteer's 150,000 places, and stalls a batch.
-    gc.freeze()
+    tune_garbage_collection()
 
 
 @celeryd_after_setup.connect

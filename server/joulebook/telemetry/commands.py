@@ -4,6 +4,7 @@ from threading import Event
 
 from flask.cli import AppGroup
 
+from joulebook.garbage_collection import tune_garbage_collection
 from joulebook.logs import configure_logging
 from joulebook.services import get_settings
 from joulebook.telemetry.consumer import run_consumer
@@ -16,6 +17,7 @@ telemetry_commands = AppGroup("telemetry", help="Receive the cars' telemetry.")
 def consume_telemetry() -> None:
     """Store the records from TELEMETRY_BROKER_URL until SIGTERM or SIGINT."""
     configure_logging()
+    tune_garbage_collection()
     stop_event = Event()
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         signal.signal(signal_number, lambda *_: stop_event.set())

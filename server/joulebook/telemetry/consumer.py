@@ -10,7 +10,7 @@ from sqlalchemy.exc import IntegrityError, OperationalError
 
 from joulebook.database import db
 from joulebook.telemetry.ingest import ingest_messages
-from joulebook.telemetry.sources import TelemetrySource
+from joulebook.telemetry.sources import MAX_BATCH_MESSAGE_COUNT, TelemetrySource
 from joulebook.telemetry.tasks import PROCESSING_INTERVAL, process_telemetry
 
 RETRY_DELAY_SECONDS = 1
@@ -30,8 +30,10 @@ def run_consumer(source: TelemetrySource, stop_event: Event | None = None) -> No
             if payloads:
                 ingest_messages(payloads)
                 source.commit()
+                # A full batch means a backlog, which the periodic runs process in fewer and larger steps.
+                if len(payloads) < MAX_BATCH_MESSAGE_COUNT:
+                    _wake_processor()
                 payloads = []
-                _wake_processor()
         except TRANSIENT_ERRORS as error:
             db.session.rollback()
             logger.warning("Retrying %d telemetry messages after %s", len(payloads), type(error).__name__)

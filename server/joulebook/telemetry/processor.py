@@ -30,6 +30,7 @@ from joulebook.telemetry.session_rows import store_sessions
 from joulebook.telemetry.times import to_datetime
 from joulebook.telemetry.towns import find_town
 from joulebook.telemetry.trip_rows import store_trips
+from joulebook.time_ranges import END_OF_TIME
 
 MAX_BATCH_CAR_COUNT = 250
 RETRY_DELAY = timedelta(minutes=1)
@@ -49,7 +50,10 @@ CLAIM_CARS = (
 )
 DUE_CAR_IDS = union(select(PendingRange.car_id), select(CarLogbook.car_id).where(CarLogbook.due_at <= bindparam("now")))
 # As an array, the ids are looked up in the index. With IN, the planner joins the whole fleet first.
-CLAIM_DUE_CARS = CLAIM_CARS.where(CarLogbook.car_id == any_(func.array(DUE_CAR_IDS.scalar_subquery())))
+CLAIM_DUE_CARS = CLAIM_CARS.where(
+    CarLogbook.car_id == any_(func.array(DUE_CAR_IDS.scalar_subquery())),
+    or_(CarLogbook.processed_at.is_(None), CarLogbook.processed_at <= bindparam("processed_until")),
+)
 
 logger = logging.getLogger(__name__)
 
@@ -60,13 +64,13 @@ def process_due_cars() -> None:
         pass
 
 
-def process_next_batch(timeout_delay: timedelta) -> bool:
-    """Return False when no car was due.
+def process_next_batch(timeout_delay: timedelta, processed_until: datetime = END_OF_TIME) -> bool:
+    """Return False when no car was due. Cars that were processed after processed_until are left out.
 
     A car's timeouts wait for timeout_delay after its latest records. Behind a backlog they would otherwise end its
     trip after every batch, and make the next batch late.
     """
-    claims = _claim_cars(CLAIM_DUE_CARS)
+    claims = _claim_cars(CLAIM_DUE_CARS, processed_until=processed_until)
     if not claims:
         db.session.commit()
         return False
@@ -81,8 +85,8 @@ def process_next_batch(timeout_delay: timedelta) -> bool:
     return True
 
 
-def _claim_cars(statement: Select[CarLogbook, Car]) -> list[Claim]:
-    return [(logbook, car) for logbook, car in db.session.execute(statement, {"now": get_now()})]
+def _claim_cars(statement: Select[CarLogbook, Car], **parameters: datetime) -> list[Claim]:
+    return [(logbook, car) for logbook, car in db.session.execute(statement, {"now": get_now(), **parameters})]
 
 
 def _process_car_alone(car_id: UUID, timeout_delay: timedelta) -> None:

@@ -7,6 +7,7 @@ from redis import Redis
 from sqlalchemy import func, select
 
 from joulebook.database import db
+from joulebook.telemetry import consumer
 from joulebook.telemetry.consumer import run_consumer
 from joulebook.telemetry.sources import open_source
 from tests.folding import encode_messages
@@ -115,3 +116,11 @@ def test_kafka_redelivers_only_what_was_not_stored(car, payloads, kafka_producer
 def test_unknown_broker_scheme_names_variable():
     with pytest.raises(ValueError, match="TELEMETRY_BROKER_URL"):
         open_source("mqtt://broker.example", "test")
+
+
+def test_full_batch_is_left_to_the_periodic_run(redis_source, car, payloads, monkeypatch):
+    monkeypatch.setattr(consumer, "MAX_BATCH_MESSAGE_COUNT", 1)
+
+    committed_count = consume_messages(redis_source, len(payloads))
+
+    assert (committed_count, load_trips(car)) == (len(payloads), [])

@@ -10,6 +10,7 @@ from joulebook.logbook.series import parse_points
 from joulebook.telemetry.ingest import ingest_messages
 from joulebook.telemetry.models import CarLogbook
 from joulebook.telemetry.processor import process_due_cars, process_next_batch
+from joulebook.telemetry.tasks import process_telemetry
 from joulebook.trips.models import TripPointChunk
 from joulebook.trips.points import load_trip_outline, load_trip_points
 from tests.factories import create_car, create_user
@@ -74,6 +75,20 @@ def test_backlog_does_not_time_trip_out_between_batches(car, simulator, clock):
         pass
 
     assert load_trips(car)[0].end_at is None
+
+
+def test_run_leaves_car_that_was_processed_since_its_start_to_the_next_run(car, simulator, clock):
+    records = simulator.drive(km=5).park(minutes=6).set_outside_temp(20).records
+    run_started_at, clock.now = simulator.now, simulator.now + timedelta(seconds=1)
+    ingest_messages(encode_messages(records[:20]))
+    process_telemetry()
+    ingest_messages(encode_messages(records[20:]))
+
+    process_telemetry(run_started_at)
+    is_open_after_earlier_run = load_trips(car)[0].end_at is None
+    process_telemetry()
+
+    assert (is_open_after_earlier_run, load_trips(car)[0].end_at is None) == (True, False)
 
 
 def test_failing_car_does_not_hold_up_others_and_loses_nothing(user, clock, caplog):
