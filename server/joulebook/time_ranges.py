@@ -49,5 +49,9 @@ def build_range_parameters(ranges: Sequence[TimeRange]) -> dict[str, Any]:
     }
 
 
-def build_range_condition(timestamp: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
-    return and_(timestamp >= RANGE_TABLE.c.start_at, timestamp < RANGE_TABLE.c.end_at)
+def build_range_condition(
+    timestamp: SQLColumnExpression[datetime], time_range: TimeRange | None = None
+) -> ColumnElement[bool]:
+    """Without time_range, the bounds are those of a row of RANGE_TABLE."""
+    bounds = time_range or RANGE_TABLE.c
+    return and_(timestamp >= bounds.start_at, timestamp < bounds.end_at)

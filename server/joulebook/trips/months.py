@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, case, func, or_, select
 
 from joulebook.accounts.models import User
 from joulebook.api.schemas import MoneyTotal
 from joulebook.database import db
 from joulebook.local_time import list_months
-from joulebook.time_ranges import build_month_range
+from joulebook.time_ranges import build_month_range, build_range_condition
 from joulebook.trips.models import Trip
 from joulebook.trips.schemas import TripMonth
 
@@ -31,11 +31,12 @@ def compute_trip_months(
     months = list_months([trip.start_at for trip in trips], user.zone_info)
     if not months:
         return []
-    ranges = [build_month_range(month, user.zone_info) for month in months]
-    is_in_month = [and_(Trip.start_at >= start_at, Trip.start_at < end_at) for start_at, end_at in ranges]
+    month_conditions = [
+        build_range_condition(Trip.start_at, build_month_range(month, user.zone_info)) for month in months
+    ]
     rows = db.session.execute(
-        SELECT_TOTALS.add_columns(case(*zip(is_in_month, months, strict=True)).label("month"))
-        .where(*conditions, or_(*is_in_month))
+        SELECT_TOTALS.add_columns(case(*zip(month_conditions, months, strict=True)).label("month"))
+        .where(*conditions, or_(*month_conditions))
         .group_by("month", Trip.currency)
     ).all()
     return [merge_currency_rows(month, [row for row in rows if row.month == month]) for month in months]

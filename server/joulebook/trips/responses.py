@@ -1,6 +1,6 @@
 """Converts trip rows to API responses.
 
-Erasure runs in the background, so a row's locations can outlive the consent for a moment. No response holds them.
+Erasure runs in the background, so a row's locations can outlive the consent for a moment. These responses omit them.
 """
 
 from collections.abc import Sequence

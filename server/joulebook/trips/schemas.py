@@ -61,14 +61,11 @@ class TripUpdate(RequestBody):
     note: Annotated[str, Field(max_length=MAX_NOTE_LENGTH), StorableText] | None = None
 
 
-IsAfterGap = Annotated[bool, Field(description="Data is missing between the previous point and this one")]
-
-
 # Points are not models, because a response has up to 2,400 of them, and instances would dominate its time.
 class OutlinePoint(TypedDict):
     lat: float
     lon: float
-    is_after_gap: IsAfterGap
+    is_after_gap: Annotated[bool, Field(description="Data is missing between the previous point and this one")]
 
 
 class RoutePoint(OutlinePoint):
