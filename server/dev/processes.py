@@ -49,12 +49,9 @@ class ServerProcesses:
         requests.get(f"{api.url}/health", timeout=START_TIMEOUT_SECONDS).raise_for_status()
         return api
 
-    def start_worker(self, concurrency: int = 1, queues: Collection[str] = ()) -> Process:
-        """Without queues, the worker consumes all of them."""
-        arguments = [f"--concurrency={concurrency}", "--without-gossip", "--without-mingle"]
-        if queues:
-            arguments += [f"--queues={','.join(queues)}", f"--hostname={'-'.join(queues)}@%h"]
-        return self._start_celery("worker", *arguments)
+    def start_worker(self, concurrency: int, queue: str) -> Process:
+        arguments = [f"--concurrency={concurrency}", f"--queues={queue}", f"--hostname={queue}@%h"]
+        return self._start_celery("worker", *arguments, "--without-gossip", "--without-mingle")
 
     def start_beat(self) -> Process:
         return self._start_celery("beat", "--scheduler=celery.beat:Scheduler")
